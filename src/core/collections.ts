@@ -1,0 +1,16 @@
+/** Returns `elements[index]`. Throws a RangeError if `index` is out of bounds. */
+export function getElementAt<T>(elements: readonly T[], index: number): T {
+  const element = elements[index];
+  if (element === undefined) {
+    throw new RangeError(`index ${index} is out of bounds for length ${elements.length}`);
+  }
+  return element;
+}
+
+export function sumBy<T>(elements: readonly T[], getValue: (element: T) => number): number {
+  return elements.reduce((total, element) => total + getValue(element), 0);
+}
+
+export function indexById<T extends { id: string }>(elements: readonly T[]): Map<string, T> {
+  return new Map(elements.map((element) => [element.id, element]));
+}

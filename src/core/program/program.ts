@@ -1,0 +1,48 @@
+import type { Mode, MuscleGroup } from '../exercise/exercise';
+
+export interface CircuitItem {
+  exerciseId: string;
+  mode: Mode;
+  /** Seconds or reps in round 1, for one side. */
+  value: number;
+  restAfterSec: number;
+  eachSide: boolean;
+  /** Added to `value` in each later round. */
+  stepPerRound: number;
+  note: string;
+}
+
+export interface Circuit {
+  /** Empty when unnamed. */
+  name: string;
+  rounds: number;
+  restBetweenRoundsSec: number;
+  /** Rest before the next circuit. Null means `restBetweenRoundsSec`. */
+  restAfterCircuitSec: number | null;
+  items: CircuitItem[];
+}
+
+/** The authored part of a program. Array order is position. */
+export interface ProgramContent {
+  name: string;
+  notes: string;
+  circuits: Circuit[];
+}
+
+export const PROGRAM_ORIGINS = ['manual', 'ai', 'imported'] as const;
+export type ProgramOrigin = (typeof PROGRAM_ORIGINS)[number];
+
+export interface Program extends ProgramContent {
+  id: string;
+  origin: ProgramOrigin;
+  createdAt: string;
+  updatedAt: string;
+}
+
+/** The data on a program's card. */
+export interface ProgramSummary extends Pick<Program, 'id' | 'name' | 'origin'> {
+  circuitCount: number;
+  estimatedSec: number;
+  muscleGroups: MuscleGroup[];
+  lastDoneAt: string | null;
+}

@@ -1,0 +1,42 @@
+export function buildItem(overrides = {}) {
+  return {
+    exerciseId: 'exercise-1',
+    mode: 'timed',
+    value: 20,
+    restAfterSec: 10,
+    eachSide: false,
+    stepPerRound: 0,
+    note: '',
+    ...overrides,
+  };
+}
+
+export function buildCircuit(overrides = {}) {
+  return {
+    name: '',
+    rounds: 1,
+    restBetweenRoundsSec: 30,
+    restAfterCircuitSec: null,
+    items: [buildItem()],
+    ...overrides,
+  };
+}
+
+export function buildProgram(overrides = {}) {
+  return { name: 'Core A', notes: '', circuits: [buildCircuit()], ...overrides };
+}
+
+export function buildExerciseFields(overrides = {}) {
+  return {
+    name: { en: 'Wall sit', es: '' },
+    muscleGroup: 'legs',
+    defaultMode: 'timed',
+    defaultValue: 30,
+    description: { en: 'Sit against a wall with the knees at a right angle.', es: '' },
+    cues: ['Back flat on the wall'],
+    ...overrides,
+  };
+}
+
+/** User text with characters that are special in HTML, i18next, String.replace and SQL. */
+export const SPECIAL_CHARACTER_TEXT = "Mom's <b>day</b> {{x}} $& 100%_";
