@@ -1,0 +1,71 @@
+import { foldText } from '../text/foldText';
+import type { Exercise } from './exercise';
+
+const APOSTROPHES = /['‘’´`]/g;
+const LATIN_WORD = /[a-z]+/g;
+// Whitespace, underscore, soft hyphen, zero-width space, Unicode dashes, minus sign and hyphen.
+const WORD_SEPARATORS = /[\s_\u00ad\u200b\u2010-\u2015\u2212-]/g;
+
+/** The first matching rule maps a word's singular and plural to the same stem. */
+const STEM_RULES = [
+  { suffix: /(ch|sh|ss|x)es?$/, replacement: '$1' }, // crunches, presses, planche(s)
+  { suffix: /(...(?:on|an|al|or|ar))es?$/, replacement: '$1' }, // flexiones, laterales, airplane(s)
+  { suffix: /(..)[iy]es?$/, replacement: '$1y' }, // flies, flyes, serie(s)
+  { suffix: /([^s])s$/, replacement: '$1' }, // lunges, burpees, sentadillas
+];
+
+type NamedExercise = Pick<Exercise, 'id' | 'name'>;
+type NameEntry = { id: string; name: string };
+
+function stemWord(word: string): string {
+  const rule = STEM_RULES.find(({ suffix }) => suffix.test(word));
+  return rule ? word.replace(rule.suffix, rule.replacement) : word;
+}
+
+/** Returns a key shared by names that differ only in case, accents, hyphens, spacing or plurals. */
+export function toMatchKey(name: string): string {
+  return foldText(name).replace(APOSTROPHES, '').replace(LATIN_WORD, stemWord).replace(WORD_SEPARATORS, '');
+}
+
+function listNames({ id, name }: NamedExercise): NameEntry[] {
+  return [name.en, name.es].filter((text) => text !== '').map((text) => ({ id, name: text }));
+}
+
+function listAliases({ id, aliases }: Exercise): NameEntry[] {
+  return [...aliases.en, ...aliases.es].map((name) => ({ id, name }));
+}
+
+function groupByMatchKey(entries: NameEntry[]): Map<string, NameEntry[]> {
+  const groups = new Map<string, NameEntry[]>();
+  for (const entry of entries) {
+    const key = toMatchKey(entry.name);
+    const group = groups.get(key) ?? [];
+    group.push(entry);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+/**
+ * Returns a function from a name to an exercise id. The precedence is `fileExercises`, built-in names,
+ * built-in aliases, personal names. Within one of these tiers, the same spelling wins ("Dips" over "Dip").
+ */
+export function createNameMatcher(
+  exercises: readonly Exercise[],
+  fileExercises: readonly NamedExercise[] = [],
+): (name: string) => string | undefined {
+  const builtIns = exercises.filter(({ source }) => source === 'builtin');
+  const personalExercises = exercises.filter(({ source }) => source === 'user');
+  const tiers = [
+    fileExercises.flatMap(listNames),
+    builtIns.flatMap(listNames),
+    builtIns.flatMap(listAliases),
+    personalExercises.flatMap(listNames),
+  ].map(groupByMatchKey);
+
+  return (name) => {
+    const key = toMatchKey(name);
+    const matches = tiers.find((tier) => tier.has(key))?.get(key) ?? [];
+    return (matches.find((match) => match.name === name) ?? matches[0])?.id;
+  };
+}

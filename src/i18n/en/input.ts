@@ -1,0 +1,43 @@
+export const input = {
+  errors: {
+    empty: 'There is nothing to read: the text is empty.',
+    unreadableFile: 'The file could not be opened. Save it to this device and choose it again.',
+    notUtf8: 'This file is not UTF-8 text. Choose a program file, or save it again as UTF-8.',
+    noJson:
+      'No program or animation was found. The text must include everything from the first { to the last }.',
+    cutOff: 'The text is cut off or is missing a bracket. Try again with the complete text.',
+    tooLarge: 'This is too large to read. The limit is {{maxMegabytes}} MB.',
+    exportTooLarge:
+      'This program and its animations are over the {{maxMegabytes}} MB limit. Split it to share it.',
+    syntax: 'Line {{line}} is not valid JSON. Check its commas, quotes and brackets.',
+    abbreviated: 'Line {{line}} has “…” in place of some entries. Ask for the full version.',
+    tooDeep: 'The data is nested more than {{max}} levels deep, so it is not a program or an animation.',
+    notProgram: 'This is not a Roundwork program. Only the program-v1 format can be read.',
+    notClip: 'This is not a Roundwork animation. Only the humanoid-v1 format can be read.',
+    clipAsProgram:
+      'This is an animation, not a program. Use it in the animation studio of one of your exercises.',
+    programAsClip: 'This is a program, not an animation. Add it with Import, in Programs.',
+    newerFormat: 'This uses a newer format ({{formatName}}). Update Roundwork to open it.',
+    missingField: '“{{field}}” is missing.',
+    expectedText: '“{{field}}” must be text in quotes.',
+    expectedNumber: '“{{field}}” must be a number, with no units.',
+    expectedInteger: '“{{field}}” must be a whole number within its limits.',
+    expectedBoolean: '“{{field}}” must be true or false, without quotes.',
+    expectedList: '“{{field}}” must be a list inside [ ].',
+    expectedObject: '“{{field}}” must have its fields inside { }.',
+    unknownOption: '“{{field}}” must be one of: {{options}}.',
+    tooManyExercises: 'A program can include up to {{max}} personal exercises.',
+    duplicateExerciseId: 'Two exercises have the same “id”. Each needs its own.',
+    noKeys: 'The animation has no poses. It needs at least one track with a keyframe.',
+    unknownJoint: 'The figure has no joint called “{{joint}}”.',
+    duplicateJoint: '“{{joint}}” has two tracks. Each joint can have only one.',
+    tooManyTracks: 'An animation can have up to {{max}} tracks, one for each joint.',
+    tooManyKeys: 'A track can have up to {{max}} keyframes.',
+    invalidRotation: '“rot” must be three angles: [x, y, z].',
+    invalidKeyTime: '“t” must be 0–{{max}} s, the length of the animation.',
+    invalidDuration: 'The animation must last at least {{min}} s.',
+    invalidFps: '“fps” must be {{min}}–{{max}}.',
+    invalidAirborne:
+      'Each jump in “airborne” must be [start, end] within the animation, last up to {{max}} s and not overlap another.',
+  },
+};
