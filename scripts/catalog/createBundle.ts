@@ -1,0 +1,46 @@
+import { createHash } from 'node:crypto';
+import type { CatalogExercise } from '@/core/exercise/exercise';
+import { readCatalogFiles, type CatalogFile } from './catalogFile';
+
+interface Bundle {
+  /** A JSON array of `CatalogExercise` with one element a line, so that diffs show which ones changed. */
+  json: string;
+  /** The SHA-256 hash of `json`. */
+  version: string;
+}
+
+function toCatalogExercise(
+  file: CatalogFile,
+  filesBySlug: ReadonlyMap<string, CatalogFile>,
+): CatalogExercise {
+  function resolveSlug(slug: string): string {
+    const relative = filesBySlug.get(slug);
+    if (!relative) throw new Error(`traits of "${file.name.en}" refer to the unknown slug "${slug}"`);
+    return relative.id;
+  }
+
+  const { easier, harder, ...traits } = file.traits;
+  return {
+    id: file.id,
+    source: 'builtin',
+    name: file.name,
+    aliases: file.aliases,
+    muscleGroup: file.muscleGroup,
+    defaultMode: file.defaultMode,
+    defaultValue: file.defaultValue,
+    description: file.description,
+    cues: file.cues,
+    traits: { ...traits, easierIds: easier.map(resolveSlug), harderIds: harder.map(resolveSlug) },
+    animationId: file.animationId,
+    stillPose: {},
+    clip: file.clip ?? { skeleton: 'humanoid-v1', fps: 30, durationSec: 1, loop: true, tracks: [] },
+  };
+}
+
+/** Bundles the catalog files of `sourceDirectory`. Throws if a file is invalid. */
+export function createBundle(sourceDirectory: string): Bundle {
+  const filesBySlug = readCatalogFiles(sourceDirectory);
+  const lines = [...filesBySlug.values()].map((file) => JSON.stringify(toCatalogExercise(file, filesBySlug)));
+  const json = `[\n${lines.join(',\n')}\n]\n`;
+  return { json, version: createHash('sha256').update(json).digest('hex') };
+}
