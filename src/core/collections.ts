@@ -14,3 +14,9 @@ export function sumBy<T>(elements: readonly T[], getValue: (element: T) => numbe
 export function indexById<T extends { id: string }>(elements: readonly T[]): Map<string, T> {
   return new Map(elements.map((element) => [element.id, element]));
 }
+
+export function splitIntoChunks<T>(elements: readonly T[], chunkSize: number): T[][] {
+  return Array.from({ length: Math.ceil(elements.length / chunkSize) }, (_, chunkIndex) =>
+    elements.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
+  );
+}

@@ -46,6 +46,13 @@ export interface Exercise {
 
 export type ExercisesById = ReadonlyMap<string, Exercise>;
 
+/** Throws a RangeError if `id` is not in `exercisesById`. */
+export function getExercise(exercisesById: ExercisesById, id: string): Exercise {
+  const exercise = exercisesById.get(id);
+  if (!exercise) throw new RangeError(`no exercise has id ${id}`);
+  return exercise;
+}
+
 /** The user-editable fields of a personal exercise. */
 export interface ExerciseFields extends Pick<
   Exercise,

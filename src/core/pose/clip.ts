@@ -56,3 +56,6 @@ export interface Animation {
   feedback: string | null;
   createdAt: string;
 }
+
+/** A generated or pasted clip that has not been kept yet. */
+export type AnimationDraft = Pick<Animation, 'data' | 'origin' | 'feedback'>;

@@ -46,3 +46,14 @@ export interface ProgramSummary extends Pick<Program, 'id' | 'name' | 'origin'> 
   muscleGroups: MuscleGroup[];
   lastDoneAt: string | null;
 }
+
+export const PROGRAM_SORT_ORDERS = ['updated', 'lastDone', 'name', 'duration'] as const;
+
+export interface ProgramFilter {
+  searchText: string;
+  sortOrder: (typeof PROGRAM_SORT_ORDERS)[number];
+}
+
+export function listItems(circuits: readonly Circuit[]): CircuitItem[] {
+  return circuits.flatMap((circuit) => circuit.items);
+}

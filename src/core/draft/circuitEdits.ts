@@ -1,0 +1,64 @@
+import type { Circuit } from '../program/program';
+import { createDraftCircuit, createEmptyCircuit, getCircuit, syncSingleItemRest, type Draft } from './draft';
+import { updateItem } from './itemEdits';
+import type { TimingPreset } from './timingPresets';
+
+export type CircuitChanges = Partial<Omit<Circuit, 'items'>>;
+
+export type CircuitEdit =
+  | { type: 'addCircuit'; defaultRestSec: number }
+  | { type: 'updateCircuit'; circuitKey: number; changes: CircuitChanges }
+  | { type: 'applyPreset'; circuitKey: number; preset: TimingPreset }
+  | { type: 'moveCircuit'; circuitKey: number; toIndex: number }
+  | { type: 'duplicateCircuit'; circuitKey: number }
+  | { type: 'deleteCircuit'; circuitKey: number };
+
+function getCircuitIndex(draft: Draft, circuitKey: number): number {
+  return draft.circuits.indexOf(getCircuit(draft, circuitKey));
+}
+
+export function addCircuit(draft: Draft, defaultRestSec: number): void {
+  draft.circuits.push(createDraftCircuit(draft, createEmptyCircuit(defaultRestSec)));
+}
+
+export function updateCircuit(draft: Draft, circuitKey: number, changes: CircuitChanges): void {
+  const circuit = getCircuit(draft, circuitKey);
+  Object.assign(circuit, changes);
+  if (changes.restBetweenRoundsSec !== undefined) syncSingleItemRest(circuit);
+}
+
+export function deleteCircuit(draft: Draft, circuitKey: number): void {
+  draft.circuits.splice(getCircuitIndex(draft, circuitKey), 1);
+}
+
+export function moveCircuit(draft: Draft, circuitKey: number, toIndex: number): void {
+  const circuit = getCircuit(draft, circuitKey);
+  deleteCircuit(draft, circuitKey);
+  draft.circuits.splice(toIndex, 0, circuit);
+}
+
+function insertCircuitsAfter(draft: Draft, circuitKey: number, circuits: Circuit[]): void {
+  const copies = circuits.map((circuit) => createDraftCircuit(draft, circuit));
+  draft.circuits.splice(getCircuitIndex(draft, circuitKey) + 1, 0, ...copies);
+}
+
+export function duplicateCircuit(draft: Draft, circuitKey: number): void {
+  insertCircuitsAfter(draft, circuitKey, [getCircuit(draft, circuitKey)]);
+}
+
+export function applyPreset(draft: Draft, circuitKey: number, preset: TimingPreset): void {
+  const { mode, value, restAfterSec, rounds, restBetweenRoundsSec } = preset;
+  const circuit = getCircuit(draft, circuitKey);
+  Object.assign(circuit, { rounds, restBetweenRoundsSec });
+  for (const item of circuit.items) updateItem(item, { mode, value, restAfterSec, stepPerRound: 0 });
+
+  // Straight sets finish every set of one exercise before the next, so each item needs its own circuit.
+  if (preset.id === 'straightSets') {
+    const laterItems = circuit.items.splice(1);
+    insertCircuitsAfter(
+      draft,
+      circuitKey,
+      laterItems.map((item) => ({ ...circuit, items: [item] })),
+    );
+  }
+}
