@@ -1,0 +1,63 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { BUNDLED_CATALOG } from '@/data/bundledCatalog';
+import calfRaise from '../../../catalog/calf-raise.json';
+import { createBundle } from '../../../scripts/catalog/createBundle';
+
+describe('the committed bundle (update it with `npm run catalog`)', () => {
+  const freshBundle = createBundle('catalog');
+
+  it('has the content of a fresh build', () => {
+    expect(readFileSync('src/data/catalog.json', 'utf8')).toBe(freshBundle.json);
+  });
+
+  it('has the version of a fresh build', () => {
+    expect(BUNDLED_CATALOG.version).toBe(freshBundle.version);
+  });
+});
+
+describe('createBundle', () => {
+  let sourceDirectory;
+
+  beforeEach(() => {
+    sourceDirectory = mkdtempSync(path.join(tmpdir(), 'catalog-'));
+  });
+
+  afterEach(() => {
+    rmSync(sourceDirectory, { recursive: true });
+  });
+
+  function bundleCalfRaise(overrides) {
+    writeFileSync(
+      path.join(sourceDirectory, 'calf-raise.json'),
+      JSON.stringify({ ...calfRaise, ...overrides }),
+    );
+    return createBundle(sourceDirectory);
+  }
+
+  it('changes the version when an exercise changes', () => {
+    expect(bundleCalfRaise({ defaultValue: 10 }).version).not.toBe(
+      bundleCalfRaise({ defaultValue: 11 }).version,
+    );
+  });
+
+  it('names the file and field of a missing translation', () => {
+    expect(() => bundleCalfRaise({ name: { en: 'Calf raise', es: '' } })).toThrow(
+      /calf-raise\.json.*name\.es/s,
+    );
+  });
+
+  it('rejects a default value outside the limits of its mode', () => {
+    expect(() => bundleCalfRaise({ defaultMode: 'reps', defaultValue: 201 })).toThrow('defaultValue');
+  });
+
+  it('rejects cue lists of different lengths', () => {
+    expect(() => bundleCalfRaise({ cues: { en: ['a', 'b', 'c'], es: ['a', 'b'] } })).toThrow('same length');
+  });
+
+  it('rejects a relative that has no file', () => {
+    const traits = { ...calfRaise.traits, harder: ['wall-sit'] };
+    expect(() => bundleCalfRaise({ traits })).toThrow('unknown slug "wall-sit"');
+  });
+});
