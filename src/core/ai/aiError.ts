@@ -1,3 +1,5 @@
+import type { InputError } from '../input/inputError';
+
 export type AiErrorCode =
   | 'badKey'
   | 'noCredit'
@@ -17,7 +19,7 @@ export type AiErrorCode =
   | 'unreadable';
 
 /** A failure after which the request is sent again. */
-export type AttemptFailure = 'timeout' | 'truncated';
+export type AttemptFailure = 'timeout' | 'truncated' | InputError;
 
 /** Holds neither a provider's message nor an HTTP error, because both can contain the API key. */
 export class AiError extends Error {

@@ -1,4 +1,5 @@
 import { JOINTS, type AnimationClip } from '../pose/clip';
+import { CLIP_FORMAT } from '../transfer/readDocument';
 import type { AiPrompt } from './aiClient';
 import { CLIP_INSTRUCTIONS, CLIP_REVISION_INSTRUCTIONS } from './clipInstructions';
 import { describeArray, describeEnum, describeObject } from './jsonSchema';
@@ -25,7 +26,7 @@ const trackSchema = describeObject({
 });
 
 const clipSchema = describeObject({
-  skeleton: describeEnum(['humanoid-v1']),
+  skeleton: describeEnum([CLIP_FORMAT.name]),
   fps: { type: 'integer' },
   durationSec: { type: 'number' },
   loop: { type: 'boolean' },

@@ -1,4 +1,5 @@
 import { LEVELS, MODES } from '../exercise/exercise';
+import { PROGRAM_FORMAT } from '../transfer/readDocument';
 import { RESTRICTIONS } from './generatorChoices';
 import { describeArray, describeEnum, describeNullable, describeObject } from './jsonSchema';
 
@@ -23,7 +24,7 @@ const circuitSchema = describeObject({
 
 /** program-v1 without `exercises`. `detected` comes first so that it guides the choice of exercises. */
 export const PROGRAM_REPLY_SCHEMA = describeObject({
-  format: describeEnum(['program-v1']),
+  format: describeEnum([PROGRAM_FORMAT.name]),
   detected: describeObject({
     restrictions: describeArray(describeEnum(RESTRICTIONS)),
     minutes: describeNullable({ type: 'integer' }),
