@@ -6,10 +6,10 @@ import { scanBlock, type Block } from './scanBlock';
 import { QUOTES } from './stringLiteral';
 
 /** A brace starts a block only before a key or a comment, which excludes prose such as "{name}". */
-const BLOCK_START = new RegExp(
-  `(\\[\\s*)?\\{[\\s\\u200b-\\u200f\\u2060]*([${QUOTES}][\\w$@]|/[/*]|\\w+\\s*:\\s*[${QUOTES}{[\\d])`,
-  'g',
-);
+const KEY_OR_COMMENT = `[${QUOTES}][\\w$@]|\\w+\\s*:\\s*[${QUOTES}{[\\d]|/[/*]`;
+const OBJECT_START = `\\{[\\s\\u200b-\\u200f\\u2060]*(${KEY_OR_COMMENT})`;
+const TOO_DEEP_ARRAY_START = `(\\[\\s*){${MAX_JSON_DEPTH + 1}}`;
+const BLOCK_START = new RegExp(`(\\[\\s*)?${OBJECT_START}|${TOO_DEEP_ARRAY_START}`, 'g');
 
 /** JSON that continues after a block shows that the block is part of a document whose start is missing. */
 const ENCLOSING_JSON = new RegExp(`\\s*(,?\\s?[}\\]]|,\\s*[${QUOTES}{])`, 'y');
