@@ -11,8 +11,11 @@ import { PROGRAM_FORMAT } from './readDocument';
 const FILE_EXTENSION = '.json';
 const DEFAULT_FILE_STEM = 'roundwork';
 const MAX_FILE_STEM_BYTES = 255 - FILE_EXTENSION.length;
-// Control and format characters, lone surrogates, and characters that are reserved in paths or file URIs.
-const UNSAFE_FILE_CHARACTERS = /[\p{Cc}\p{Cf}\p{Cs}/\\:*?"<>|%#[\]{}^`]/gu;
+// Control characters, directional marks and lone surrogates.
+const UNPRINTABLE_CHARACTERS =
+  /[\u0000-\u001f\u007f-\u009f\u200e\u200f\u202a-\u202e\u2066-\u2069\ud800-\udfff]/gu;
+// Reserved in paths or in file URIs.
+const RESERVED_CHARACTERS = /[/\\:*?"<>|%#[\]{}^`]/g;
 const OUTER_DOTS_AND_SPACES = /^[. ]+|[. ]+$/g;
 
 function getExercise(exercisesById: ExercisesById, exerciseId: string): Exercise {
@@ -88,7 +91,10 @@ export function exportProgram(
 
 /** Returns a file name of at most 255 bytes that is valid on iOS and Android. */
 export function createFileName(programName: string): string {
-  let stem = programName.replace(UNSAFE_FILE_CHARACTERS, ' ').replace(/\s+/g, ' ');
+  let stem = programName
+    .replace(UNPRINTABLE_CHARACTERS, ' ')
+    .replace(RESERVED_CHARACTERS, ' ')
+    .replace(/\s+/g, ' ');
   // iOS passes file names to the file system in decomposed form, which can be longer.
   while ([stem, stem.normalize('NFD')].some((form) => exceedsByteLimit(form, MAX_FILE_STEM_BYTES))) {
     stem = truncateCodePoints(stem, countCodePoints(stem) - 1);
