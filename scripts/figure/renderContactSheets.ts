@@ -1,0 +1,94 @@
+// Usage: npm run catalog:sheet -- [slug or JSON path ...] [--light] [--frames 8] [--size 200]
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { chromium } from '@playwright/test';
+import { buildSync } from 'esbuild';
+import { z } from 'zod';
+import { getElementAt } from '@/core/collections';
+import { getChromiumLaunchOptions } from '../chromium';
+import { clipChecksSchema, findClipViolations } from './clipChecks';
+import type { SheetRow } from './contactSheetPage';
+
+const CATALOG_DIRECTORY = 'catalog';
+const OUTPUT_DIRECTORY = 'artifacts/sheets';
+const ROWS_PER_SHEET = 6;
+
+interface ClipFile extends SheetRow {
+  checks: unknown;
+}
+
+const { values: options, positionals } = parseArgs({
+  allowPositionals: true,
+  options: {
+    light: { type: 'boolean', default: false },
+    frames: { type: 'string', default: '8' },
+    size: { type: 'string', default: '200' },
+  },
+});
+
+function listInputPaths(): string[] {
+  if (positionals.length > 0) {
+    return positionals.map((input) =>
+      input.endsWith('.json') ? input : path.join(CATALOG_DIRECTORY, `${input}.json`),
+    );
+  }
+  return readdirSync(CATALOG_DIRECTORY)
+    .filter((fileName) => fileName.endsWith('.json'))
+    .map((fileName) => path.join(CATALOG_DIRECTORY, fileName));
+}
+
+function reportViolations(slug: string, violations: string[]): void {
+  console.log([`${slug}: ${violations.length === 0 ? 'ok' : 'FAILED'}`, ...violations].join('\n  '));
+  if (violations.length > 0) process.exitCode = 1;
+}
+
+/** Reads and checks one file. Returns no row if the file has no clip. */
+function loadRows(filePath: string): SheetRow[] {
+  const slug = path.basename(filePath, '.json');
+  const { clip, checks, stillTimeSec }: Partial<ClipFile> = JSON.parse(readFileSync(filePath, 'utf8'));
+  if (!clip) {
+    reportViolations(slug, ['clip: missing']);
+    return [];
+  }
+  const parsed = clipChecksSchema.safeParse(checks);
+  reportViolations(
+    slug,
+    parsed.success ? findClipViolations(clip, parsed.data) : [`checks: ${z.prettifyError(parsed.error)}`],
+  );
+  return [{ slug, clip, stillTimeSec }];
+}
+
+function bundlePageScript(): string {
+  const entryPoint = path.join(__dirname, 'contactSheetPage.ts');
+  const { outputFiles } = buildSync({ entryPoints: [entryPoint], bundle: true, write: false });
+  return getElementAt(outputFiles, 0).text;
+}
+
+async function renderSheets(allRows: SheetRow[]): Promise<void> {
+  const sheetOptions = {
+    themeName: options.light ? 'light' : 'dark',
+    frameCount: Number(options.frames),
+    cellSizePx: Number(options.size),
+  } as const;
+  const browser = await chromium.launch(getChromiumLaunchOptions());
+  try {
+    const page = await browser.newPage();
+    await page.addScriptTag({ content: bundlePageScript() });
+    for (let start = 0; start < allRows.length; start += ROWS_PER_SHEET) {
+      const rows = allRows.slice(start, start + ROWS_PER_SHEET);
+      await page.evaluate((sheet) => window.drawContactSheet(sheet.rows, sheet.sheetOptions), {
+        rows,
+        sheetOptions,
+      });
+      const slugRange = `${getElementAt(rows, 0).slug}_${getElementAt(rows, rows.length - 1).slug}`;
+      const outputPath = path.resolve(OUTPUT_DIRECTORY, `${slugRange}_${sheetOptions.themeName}.png`);
+      await page.locator('body').screenshot({ path: outputPath });
+      console.log(outputPath);
+    }
+  } finally {
+    await browser.close();
+  }
+}
+
+void renderSheets(listInputPaths().flatMap(loadRows));
