@@ -1,5 +1,5 @@
 import { getElementAt } from '../collections';
-import { computeCenterOfMass, findLowestSphere, getClearance, type Body, type Sphere } from './kinematics';
+import { computeCenterOfMass, findLowestSphere, type Body, type Sphere } from './kinematics';
 import { convertRotationVector, rotateVector } from './quaternion';
 import { clamp, inverseLerp, RADIANS_PER_DEGREE, wrapToPeriod } from './scalar';
 import {
