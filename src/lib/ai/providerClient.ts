@@ -1,4 +1,4 @@
-import axios, { AxiosError, isAxiosError, isCancel, type AxiosResponse } from 'axios';
+import axios, { type AxiosResponse } from 'axios';
 import type { AiClient, AiCredentials, AiProvider } from '@/core/ai/aiClient';
 import { AiError, type AiErrorCode } from '@/core/ai/aiError';
 import { formatSystemText } from '@/core/ai/promptText';
@@ -7,6 +7,7 @@ import { anthropicAdapter } from './anthropicAdapter';
 import { googleAdapter } from './googleAdapter';
 import { openAiAdapter } from './openAiAdapter';
 import type { Completion, ProviderAdapter } from './providerAdapter';
+import { runWithTimeout } from './runWithTimeout';
 
 const REQUEST_TIMEOUT_MS = 60_000;
 const WHITESPACE_AND_ZERO_WIDTH = /[\s\u200b-\u200f\u2060]/g;
@@ -30,11 +31,6 @@ function normalizeCredentials(credentials: AiCredentials): Pick<Completion, 'api
   if (!VISIBLE_ASCII.test(apiKey)) throw new AiError('badKey');
   if (!VISIBLE_ASCII.test(model)) throw new AiError('unknownModel');
   return { apiKey, model };
-}
-
-function classifyTransportError(error: unknown): AiErrorCode {
-  if (isCancel(error)) return 'cancelled';
-  return isAxiosError(error) && error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'connectionLost';
 }
 
 function classifyStatus(status: number): AiErrorCode {
@@ -62,19 +58,16 @@ export function createProviderClient(credentials: AiCredentials, options: Connec
   const adapter = ADAPTERS[credentials.provider];
   const { baseUrl = adapter.baseUrl, timeoutMs = REQUEST_TIMEOUT_MS } = options;
 
-  async function postCompletion(completion: Completion, signal?: AbortSignal) {
+  function postCompletion(completion: Completion, signal: AbortSignal) {
     const { path, headers, body } = adapter.buildRequest(completion);
-    try {
-      return await axios.post<unknown>(baseUrl + path, body, {
-        headers,
-        signal,
-        timeout: timeoutMs,
-        transitional: { clarifyTimeoutError: true },
-        validateStatus: () => true,
-      });
-    } catch (error) {
-      throw new AiError(classifyTransportError(error));
-    }
+    return axios.post<unknown>(baseUrl + path, body, { headers, signal, validateStatus: () => true });
+  }
+
+  async function postWithFallback(completion: Completion, signal: AbortSignal) {
+    const response = await postCompletion(completion, signal);
+    if (classifyResponse(adapter, response) !== 'rejected') return response;
+    // A model that the user typed may support neither structured output nor a reasoning setting.
+    return postCompletion({ ...completion, output: null }, signal);
   }
 
   return {
@@ -85,11 +78,8 @@ export function createProviderClient(credentials: AiCredentials, options: Connec
         user: prompt.user,
         output: { name: prompt.schemaName, schema: prompt.schema },
       };
-      let response = await postCompletion(completion, signal);
-      if (classifyResponse(adapter, response) === 'rejected') {
-        // A model that the user typed may support neither structured output nor a reasoning setting.
-        response = await postCompletion({ ...completion, output: null }, signal);
-      }
+      const sendRequest = (requestSignal: AbortSignal) => postWithFallback(completion, requestSignal);
+      const response = await runWithTimeout(sendRequest, timeoutMs, signal);
       const errorCode = classifyResponse(adapter, response);
       if (errorCode) throw new AiError(errorCode);
       return adapter.readReplyText(response.data);
