@@ -44,7 +44,11 @@ function checkSides(item: CircuitItem, exercise: Exercise, items: CircuitItem[])
   return { item: { ...item, eachSide: true }, change: { kind: 'eachSide', exerciseId: exercise.id } };
 }
 
-function checkItems(items: CircuitItem[], target: ProgramTarget, catalog: ExercisesById): CheckedItem[] {
+function checkItems(
+  { items, rounds }: Circuit,
+  target: ProgramTarget,
+  catalog: ExercisesById,
+): CheckedItem[] {
   const replacements = chooseReplacements(items, target, catalog);
   return items.map((item) => {
     const exercise = catalog.get(item.exerciseId);
@@ -54,7 +58,7 @@ function checkItems(items: CircuitItem[], target: ProgramTarget, catalog: Exerci
     const replacement = replacements.get(exercise.id);
     if (!replacement) return { item: null, change: { kind: 'removal', exerciseId: exercise.id, reason } };
     return {
-      item: swapItem(item, exercise, replacement, target.level),
+      item: swapItem(item, { from: exercise, to: replacement, rounds, level: target.level }),
       change: { kind: 'swap', fromId: exercise.id, toId: replacement.id, reason },
     };
   });
@@ -73,7 +77,7 @@ export function checkExercises(
   const checkedCircuits: Circuit[] = [];
   const changes: ExerciseChange[] = [];
   for (const circuit of circuits) {
-    const checkedItems = checkItems(circuit.items, target, catalog);
+    const checkedItems = checkItems(circuit, target, catalog);
     const items = checkedItems.flatMap(({ item }) => item ?? []);
     if (items.length > 0) checkedCircuits.push({ ...circuit, items });
     changes.push(...checkedItems.flatMap(({ change }) => change ?? []));

@@ -1,7 +1,7 @@
 import type { ExercisesById } from '../exercise/exercise';
 import type { Circuit } from '../program/program';
 import { DOSING } from './dosing';
-import { listRoundCandidates, type FitContext } from './fitRounds';
+import { listRoundCandidates, reduceToOneRound, type FitContext } from './fitRounds';
 import { findMainCircuitIndexes } from './mainCircuits';
 import { isWithinTolerance, measurePlayTimeSec, type ProgramTarget } from './programTarget';
 import { scaleAmounts, scaleRests } from './scaleCircuit';
@@ -9,8 +9,8 @@ import { scaleAmounts, scaleRests } from './scaleCircuit';
 const SHRINK_FACTORS = [0.95, 0.9, 0.85, 0.8, 0.75, 0.7, 0.65, 0.6];
 const GROWTH_FACTORS = [1.05, 1.1, 1.15, 1.2, 1.25, 1.3, 1.4, 1.5];
 
-/** A program that cannot reach this share of the target lacks exercises, and is not inflated. */
-const MIN_REACHABLE_SHARE = 0.5;
+/** If one round of each circuit fills less of the target than this, the program is too sparse to extend. */
+const MIN_SINGLE_ROUND_SHARE = 0.1;
 
 interface Candidate {
   circuits: Circuit[];
@@ -58,7 +58,10 @@ function scaleToTarget(start: Candidate, { targetSec, dosing, mainIndexes }: Fit
 /** Brings the play time within tolerance of `target`, or as near as its level allows. Keeps every item. */
 export function fitPlayTime(circuits: Circuit[], target: ProgramTarget, catalog: ExercisesById): Circuit[] {
   const targetSec = target.minutes * 60;
-  if (isWithinTolerance(measurePlayTimeSec(circuits), targetSec)) return circuits;
+  const originalSec = measurePlayTimeSec(circuits);
+  if (isWithinTolerance(originalSec, targetSec)) return circuits;
+  const isSparse = measurePlayTimeSec(reduceToOneRound(circuits)) < targetSec * MIN_SINGLE_ROUND_SHARE;
+  if (isSparse && originalSec < targetSec) return circuits;
 
   const context = {
     targetSec,
@@ -73,5 +76,5 @@ export function fitPlayTime(circuits: Circuit[], target: ProgramTarget, catalog:
   const best =
     results.find(({ playTimeSec }) => isWithinTolerance(playTimeSec, targetSec)) ??
     findNearest(results, targetSec);
-  return best.playTimeSec < targetSec * MIN_REACHABLE_SHARE ? circuits : best.circuits;
+  return best.circuits;
 }

@@ -1,7 +1,8 @@
+import { getElementAt } from '../collections';
 import type { Circuit } from '../program/program';
 import type { Dosing } from './dosing';
-import { isWithinTolerance, measurePlayTimeSec } from './programTarget';
-import { canAddRound } from './scaleCircuit';
+import { measurePlayTimeSec } from './programTarget';
+import { addRound, removeRound } from './scaleCircuit';
 
 export interface FitContext {
   targetSec: number;
@@ -9,39 +10,46 @@ export interface FitContext {
   mainIndexes: ReadonlySet<number>;
 }
 
+/** Tighter than the tolerance, so that an hour does not end at 66 minutes when 61 is one round away. */
+const PREFERRED_DEVIATION = 0.05;
+
+export function reduceToOneRound(circuits: Circuit[]): Circuit[] {
+  return circuits.map((circuit) => ({ ...circuit, rounds: 1 }));
+}
+
 /**
  * Adds or removes one round at a time, round-robin so that the circuits keep their balance.
- * Only main circuits gain rounds. If one round steps over the tolerance, returns a candidate on each side of it.
+ * If no round count is near the target, returns the candidates on both sides of it.
  */
 export function listRoundCandidates(original: Circuit[], context: FitContext): Circuit[][] {
   const { targetSec, dosing, mainIndexes } = context;
-  const shortest = original.map((circuit) => ({ ...circuit, rounds: 1 }));
+  const shortest = reduceToOneRound(original);
   if (measurePlayTimeSec(shortest) >= targetSec) return [shortest];
 
-  const circuits = [...original];
+  let circuits = original;
   let playTimeSec = measurePlayTimeSec(circuits);
-  const direction = Math.sign(targetSec - playTimeSec);
+  const isTooShort = playTimeSec < targetSec;
+  // Earlier circuits hold the priority work, so they gain rounds first and lose them last.
+  const indexes = isTooShort ? [...mainIndexes] : [...circuits.keys()].reverse();
   let overshoots: Circuit[][];
-  let hasChanged: boolean;
+  let circuitsBeforePass: Circuit[];
   do {
     overshoots = [];
-    hasChanged = false;
-    for (const [index, circuit] of circuits.entries()) {
-      const canChange =
-        direction < 0 ? circuit.rounds > 1 : mainIndexes.has(index) && canAddRound(circuit, dosing);
-      if (!canChange) continue;
-      const changed = { ...circuit, rounds: circuit.rounds + direction };
+    circuitsBeforePass = circuits;
+    for (const index of indexes) {
+      const circuit = getElementAt(circuits, index);
+      const changed = isTooShort ? addRound(circuit, dosing) : removeRound(circuit);
+      if (!changed) continue;
       const candidate = circuits.map((other, otherIndex) => (otherIndex === index ? changed : other));
       const candidateSec = playTimeSec + measurePlayTimeSec([changed]) - measurePlayTimeSec([circuit]);
-      if (isWithinTolerance(candidateSec, targetSec)) return [candidate];
-      if (Math.sign(targetSec - candidateSec) === direction) {
-        circuits[index] = changed;
-        playTimeSec = candidateSec;
-        hasChanged = true;
-      } else {
+      if (Math.abs(candidateSec - targetSec) <= targetSec * PREFERRED_DEVIATION) return [candidate];
+      if (isTooShort ? candidateSec > targetSec : candidateSec < targetSec) {
         overshoots.push(candidate);
+      } else {
+        circuits = candidate;
+        playTimeSec = candidateSec;
       }
     }
-  } while (hasChanged);
+  } while (circuits !== circuitsBeforePass);
   return [circuits, ...overshoots];
 }

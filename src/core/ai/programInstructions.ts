@@ -59,7 +59,7 @@ The total must be within 10% of the minutes, warm-up and cool-down included.
 - A round is its items plus each restAfterSec except the last item's.
 - restBetweenRoundsSec plays between rounds. restAfterCircuitSec (null: the round rest) plays between circuits. Nothing follows the last circuit.
 Example: 4 items of 40 s with 20 s rests make a round of 220 s; 3 rounds with 60 s between take 780 s.
-Work out the length of each round, then choose the rounds that fill the time.`;
+Give each circuit a share of the minutes, work out the length of its round, then choose the rounds that fill that share. Plans tend to run over: 10 reps each side take a full minute, and rests often take as long as the work.`;
 
 export const REVISION_INSTRUCTIONS = `# Revision
 Apply the request's "change" to its "currentProgram" and return the whole program. The change outranks the goal, and keeping the rest of the program as it is outranks the structure and dosing above. Detect minutes and level from the change only. If the change adds or removes work on purpose ("one more round", "drop the cool-down"), set the detected minutes to the new total; otherwise keep the total time.`;

@@ -2,6 +2,7 @@ import type { Mode } from '../exercise/exercise';
 import { clampToRange, isInRange, LIMITS, type Range } from '../limits';
 import { getRoundValue, listRoundValues } from '../program/duration';
 import type { Circuit, CircuitItem } from '../program/program';
+import { getRestAfterCircuitSec } from '../workout/steps';
 import { roundAmount, type Dosing } from './dosing';
 
 /** Moves `value` only in the direction of `factor`, and no further than `bounds`. Zero stays zero. */
@@ -13,13 +14,20 @@ function scaleValue(value: number, factor: number, mode: Mode, bounds: Range): n
   return clampToRange(roundAmount(value * factor, mode), range);
 }
 
-/** A ladder keeps its step: every round shifts by the change in its highest value. */
+export function getPeakValue(item: CircuitItem, rounds: number): number {
+  return Math.max(...listRoundValues(item, rounds));
+}
+
+/** Shifts every round of `item` equally. Returns `item` if that would take a ladder out of the limits. */
+export function setPeakValue(item: CircuitItem, rounds: number, peakValue: number): CircuitItem {
+  const shifted = { ...item, value: item.value + peakValue - getPeakValue(item, rounds) };
+  const isValid = listRoundValues(shifted, rounds).every((value) => isInRange(value, LIMITS[item.mode]));
+  return isValid ? shifted : item;
+}
+
 function scaleItemAmount(item: CircuitItem, rounds: number, factor: number, dosing: Dosing): CircuitItem {
-  const values = listRoundValues(item, rounds);
-  const highest = Math.max(...values);
-  const shift = scaleValue(highest, factor, item.mode, dosing[item.mode]) - highest;
-  const isValid = isInRange(Math.min(...values) + shift, LIMITS[item.mode]);
-  return isValid ? { ...item, value: item.value + shift } : item;
+  const peakValue = scaleValue(getPeakValue(item, rounds), factor, item.mode, dosing[item.mode]);
+  return setPeakValue(item, rounds, peakValue);
 }
 
 export function scaleAmounts(circuit: Circuit, factor: number, dosing: Dosing): Circuit {
@@ -41,11 +49,31 @@ export function scaleRests(circuit: Circuit, factor: number, dosing: Dosing): Ci
   };
 }
 
-/** Tests whether one more round keeps the round count and every ladder of `circuit` within bounds. */
-export function canAddRound({ items, rounds }: Circuit, dosing: Dosing): boolean {
+function chooseRoundRestSec({ items }: Circuit, { roundRestSec }: Dosing): number {
+  const longestItemRestSec = Math.max(...items.map((item) => item.restAfterSec));
+  return longestItemRestSec > 0 ? Math.min(2 * longestItemRestSec, roundRestSec.max) : roundRestSec.min;
+}
+
+/** Returns null if one more round takes the round count or a ladder of `circuit` out of bounds. */
+export function addRound(circuit: Circuit, dosing: Dosing): Circuit | null {
+  const rounds = circuit.rounds + 1;
   const canExtendLadder = (item: CircuitItem) => {
-    const nextValue = getRoundValue(item, rounds + 1);
-    return item.stepPerRound > 0 ? nextValue <= dosing[item.mode].max : nextValue >= LIMITS[item.mode].min;
+    const value = getRoundValue(item, rounds);
+    return item.stepPerRound > 0 ? value <= dosing[item.mode].max : value >= LIMITS[item.mode].min;
   };
-  return rounds < dosing.maxRounds && items.every(canExtendLadder);
+  if (rounds > dosing.maxRounds || !circuit.items.every(canExtendLadder)) return null;
+  if (circuit.rounds > 1 || circuit.restBetweenRoundsSec > 0) return { ...circuit, rounds };
+
+  // The zero round rest of a single round was never meant to play.
+  return {
+    ...circuit,
+    rounds,
+    restBetweenRoundsSec: chooseRoundRestSec(circuit, dosing),
+    restAfterCircuitSec: getRestAfterCircuitSec(circuit),
+  };
+}
+
+/** Returns null if `circuit` has only one round. */
+export function removeRound(circuit: Circuit): Circuit | null {
+  return circuit.rounds > 1 ? { ...circuit, rounds: circuit.rounds - 1 } : null;
 }

@@ -1,25 +1,36 @@
-import type { Exercise, Level } from '../exercise/exercise';
+import type { Exercise, Level, Mode } from '../exercise/exercise';
 import { clampToRange } from '../limits';
 import type { CircuitItem } from '../program/program';
 import { DOSING, roundAmount } from './dosing';
+import { getPeakValue, setPeakValue } from './scaleCircuit';
 
-/** Returns `item` with the exercise `to` in place of `from`, and an amount that suits `to` at `level`. */
-export function swapItem(item: CircuitItem, from: Exercise, to: Exercise, level: Level): CircuitItem {
+interface Swap {
+  from: Exercise;
+  to: Exercise;
+  rounds: number;
+  level: Level;
+}
+
+function normalizeAmount(value: number, mode: Mode, level: Level): number {
+  return clampToRange(roundAmount(value, mode), DOSING[level][mode]);
+}
+
+/** Returns `item` with the exercise `to` and, unlike the user's own swap, an amount that suits `to`. */
+export function swapItem(item: CircuitItem, { from, to, rounds, level }: Swap): CircuitItem {
   const eachSide = to.traits?.oneSided ?? false;
   // The note describes the old exercise.
   const swapped = { ...item, exerciseId: to.id, eachSide, note: '' };
-  // Any exercise can be timed, which keeps a circuit's rhythm, but a hold has no reps.
-  const mode = item.mode === 'timed' ? 'timed' : to.defaultMode;
-  if (mode === item.mode && item.stepPerRound !== 0) return swapped;
+  const peakValue = getPeakValue(item, rounds);
 
-  const normalizeAmount = (value: number) => clampToRange(roundAmount(value, mode), DOSING[level][mode]);
+  // Any exercise can be timed, which keeps the intervals of a circuit even.
   if (item.mode === 'timed') {
-    const isSplitBetweenSides = eachSide && !item.eachSide;
-    return isSplitBetweenSides
-      ? { ...swapped, value: Math.min(item.value, normalizeAmount(item.value / 2)) }
-      : swapped;
+    if (!eachSide || item.eachSide) return swapped;
+    return setPeakValue(swapped, rounds, Math.min(peakValue, normalizeAmount(peakValue / 2, 'timed', level)));
   }
-  // Defaults are comparable efforts: 4 pistol squats correspond to 12 squats.
-  const effort = from.defaultMode === 'reps' && item.stepPerRound === 0 ? item.value / from.defaultValue : 1;
-  return { ...swapped, mode, value: normalizeAmount(to.defaultValue * effort), stepPerRound: 0 };
+  if (to.defaultMode === 'timed')
+    return { ...swapped, mode: 'timed', value: to.defaultValue, stepPerRound: 0 };
+
+  // Default amounts are comparable efforts: 4 pistol squats correspond to 12 squats.
+  const effort = from.defaultMode === 'reps' ? peakValue / from.defaultValue : 1;
+  return setPeakValue(swapped, rounds, normalizeAmount(to.defaultValue * effort, 'reps', level));
 }

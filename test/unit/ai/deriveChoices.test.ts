@@ -1,0 +1,28 @@
+import { describe, expect, it } from '@jest/globals';
+import { deriveChoices } from '@/core/ai/deriveChoices';
+import { buildCircuit, buildItem, buildProgram } from '../../support/builders';
+import { buildCatalogItem, exercisesById } from './helpers';
+
+function deriveFromItems(items, rounds = 1) {
+  return deriveChoices(buildProgram({ circuits: [buildCircuit({ items, rounds })] }), exercisesById);
+}
+
+describe('deriveChoices', () => {
+  it('takes the level of the hardest exercise', () => {
+    expect(deriveFromItems([buildCatalogItem('Push-up'), buildCatalogItem('Squat')]).level).toBe(
+      'intermediate',
+    );
+  });
+
+  it('takes the default level if no exercise has traits', () => {
+    expect(deriveFromItems([buildItem()]).level).toBe('beginner');
+  });
+
+  it.each([
+    [20, 1, 5],
+    [300, 3, 16],
+    [600, 20, 90],
+  ])('converts %d s for %d rounds to %d minutes', (value, rounds, expectedMinutes) => {
+    expect(deriveFromItems([buildItem({ value })], rounds).minutes).toBe(expectedMinutes);
+  });
+});
