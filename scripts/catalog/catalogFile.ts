@@ -2,8 +2,12 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { LEVELS, MODES, MUSCLE_GROUPS, ROLES } from '@/core/exercise/exercise';
+import { describeInputError } from '@/core/input/inputError';
 import { isInRange, LIMITS } from '@/core/limits';
-import { JOINTS } from '@/core/pose/clip';
+import { parseClip } from '@/core/transfer/readClip';
+import { clipChecksSchema } from '../figure/clipChecks';
+
+export const CATALOG_DIRECTORY = 'catalog';
 
 function createLocalizedSchema<Schema extends z.ZodType>(schema: Schema) {
   return z.strictObject({ en: schema, es: schema });
@@ -13,19 +17,20 @@ const textSchema = z.string().trim().min(1);
 const nameSchema = textSchema.max(LIMITS.exerciseNameLength.max);
 const cuesSchema = z.array(textSchema.max(LIMITS.cueLength.max)).min(2).max(4);
 
-const keyframeSchema = z.strictObject({ t: z.number(), rot: z.tuple([z.number(), z.number(), z.number()]) });
-
-const clipSchema = z.strictObject({
-  skeleton: z.literal('humanoid-v1'),
-  fps: z.number().positive(),
-  durationSec: z.number().positive(),
-  loop: z.literal(true),
-  airborne: z.array(z.tuple([z.number(), z.number()])).optional(),
-  tracks: z.array(z.strictObject({ joint: z.enum(JOINTS), keys: z.array(keyframeSchema).min(1) })),
+/** A clip that the app would accept from a user without adjusting it. */
+const clipSchema = z.unknown().transform((value, context) => {
+  const result = parseClip(value);
+  if (!result.ok) {
+    context.addIssue(describeInputError(result.error));
+    return z.NEVER;
+  }
+  const { clip, adjustments } = result.value;
+  if (adjustments.length > 0) context.addIssue(`The clip exceeds its limits: ${adjustments.join(', ')}`);
+  return clip;
 });
 
 const catalogFileSchema = z
-  .object({
+  .strictObject({
     id: z.uuid(),
     animationId: z.uuid(),
     name: createLocalizedSchema(nameSchema),
@@ -48,6 +53,8 @@ const catalogFileSchema = z
       easier: z.array(z.string()),
       harder: z.array(z.string()),
     }),
+    stillTimeSec: z.number().nonnegative().optional(),
+    checks: clipChecksSchema.optional(),
     clip: clipSchema.optional(),
   })
   .refine(({ defaultMode, defaultValue }) => isInRange(defaultValue, LIMITS[defaultMode]), {
@@ -57,18 +64,18 @@ const catalogFileSchema = z
 /** The content of `catalog/<slug>.json`. `traits.easier` and `traits.harder` hold slugs, nearest first. */
 export type CatalogFile = z.infer<typeof catalogFileSchema>;
 
-function readCatalogFile(filePath: string): CatalogFile {
+/** The slugs of the files in `directory`, in file name order. */
+export function listSlugs(directory: string): string[] {
+  return readdirSync(directory)
+    .filter((fileName) => fileName.endsWith('.json'))
+    .sort()
+    .map((fileName) => path.parse(fileName).name);
+}
+
+/** Throws if the file is invalid. */
+export function readCatalogFile(directory: string, slug: string): CatalogFile {
+  const filePath = path.join(directory, `${slug}.json`);
   const result = catalogFileSchema.safeParse(JSON.parse(readFileSync(filePath, 'utf8')));
   if (!result.success) throw new Error(`${filePath} is invalid:\n${z.prettifyError(result.error)}`);
   return result.data;
-}
-
-/** Returns the validated files of `directory` by slug, in file name order. */
-export function readCatalogFiles(directory: string): Map<string, CatalogFile> {
-  const fileNames = readdirSync(directory)
-    .filter((fileName) => fileName.endsWith('.json'))
-    .sort();
-  return new Map(
-    fileNames.map((fileName) => [path.parse(fileName).name, readCatalogFile(path.join(directory, fileName))]),
-  );
 }

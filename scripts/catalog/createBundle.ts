@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { CatalogExercise } from '@/core/exercise/exercise';
-import { readCatalogFiles, type CatalogFile } from './catalogFile';
+import { selectStillPose } from '@/core/pose/stillPose';
+import { listSlugs, readCatalogFile, type CatalogFile } from './catalogFile';
 
 interface Bundle {
   /** A JSON array of `CatalogExercise` with one element a line, so that diffs show which ones changed. */
@@ -32,14 +33,16 @@ function toCatalogExercise(
     cues: file.cues,
     traits: { ...traits, easierIds: easier.map(resolveSlug), harderIds: harder.map(resolveSlug) },
     animationId: file.animationId,
-    stillPose: {},
+    stillPose: file.clip ? selectStillPose(file.clip, file.stillTimeSec) : {},
     clip: file.clip ?? { skeleton: 'humanoid-v1', fps: 30, durationSec: 1, loop: true, tracks: [] },
   };
 }
 
 /** Bundles the catalog files of `sourceDirectory`. Throws if a file is invalid. */
 export function createBundle(sourceDirectory: string): Bundle {
-  const filesBySlug = readCatalogFiles(sourceDirectory);
+  const filesBySlug = new Map(
+    listSlugs(sourceDirectory).map((slug) => [slug, readCatalogFile(sourceDirectory, slug)]),
+  );
   const lines = [...filesBySlug.values()].map((file) => JSON.stringify(toCatalogExercise(file, filesBySlug)));
   const json = `[\n${lines.join(',\n')}\n]\n`;
   return { json, version: createHash('sha256').update(json).digest('hex') };

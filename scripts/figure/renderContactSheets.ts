@@ -1,22 +1,16 @@
-// Usage: npm run catalog:sheet -- [slug or JSON path ...] [--light] [--frames 8] [--size 200]
-import { readdirSync, readFileSync } from 'node:fs';
+// Usage: npm run catalog:sheet -- [slug ...] [--light] [--frames 8] [--size 200]
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { buildSync } from 'esbuild';
-import { z } from 'zod';
 import { getElementAt } from '@/core/collections';
+import { CATALOG_DIRECTORY, listSlugs, readCatalogFile } from '../catalog/catalogFile';
 import { getChromiumLaunchOptions } from '../chromium';
-import { clipChecksSchema, findClipViolations } from './clipChecks';
+import { findClipViolations } from './clipChecks';
 import type { SheetRow } from './contactSheetPage';
 
-const CATALOG_DIRECTORY = 'catalog';
 const OUTPUT_DIRECTORY = 'artifacts/sheets';
 const ROWS_PER_SHEET = 6;
-
-interface ClipFile extends SheetRow {
-  checks: unknown;
-}
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
@@ -27,35 +21,19 @@ const { values: options, positionals } = parseArgs({
   },
 });
 
-function listInputPaths(): string[] {
-  if (positionals.length > 0) {
-    return positionals.map((input) =>
-      input.endsWith('.json') ? input : path.join(CATALOG_DIRECTORY, `${input}.json`),
-    );
-  }
-  return readdirSync(CATALOG_DIRECTORY)
-    .filter((fileName) => fileName.endsWith('.json'))
-    .map((fileName) => path.join(CATALOG_DIRECTORY, fileName));
-}
-
 function reportViolations(slug: string, violations: string[]): void {
   console.log([`${slug}: ${violations.length === 0 ? 'ok' : 'FAILED'}`, ...violations].join('\n  '));
   if (violations.length > 0) process.exitCode = 1;
 }
 
 /** Reads and checks one file. Returns no row if the file has no clip. */
-function loadRows(filePath: string): SheetRow[] {
-  const slug = path.basename(filePath, '.json');
-  const { clip, checks, stillTimeSec }: Partial<ClipFile> = JSON.parse(readFileSync(filePath, 'utf8'));
-  if (!clip) {
-    reportViolations(slug, ['clip: missing']);
+function loadRows(slug: string): SheetRow[] {
+  const { clip, checks, stillTimeSec } = readCatalogFile(CATALOG_DIRECTORY, slug);
+  if (!clip || !checks) {
+    reportViolations(slug, ['clip or checks: missing']);
     return [];
   }
-  const parsed = clipChecksSchema.safeParse(checks);
-  reportViolations(
-    slug,
-    parsed.success ? findClipViolations(clip, parsed.data) : [`checks: ${z.prettifyError(parsed.error)}`],
-  );
+  reportViolations(slug, findClipViolations(clip, checks));
   return [{ slug, clip, stillTimeSec }];
 }
 
@@ -91,4 +69,5 @@ async function renderSheets(allRows: SheetRow[]): Promise<void> {
   }
 }
 
-void renderSheets(listInputPaths().flatMap(loadRows));
+const slugs = positionals.length > 0 ? positionals : listSlugs(CATALOG_DIRECTORY);
+void renderSheets(slugs.flatMap(loadRows));
