@@ -3,10 +3,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { BUNDLED_CATALOG } from '@/data/bundledCatalog';
 import calfRaise from '../../../catalog/calf-raise.json';
+import { CATALOG_DIRECTORY } from '../../../scripts/catalog/catalogFile';
 import { createBundle } from '../../../scripts/catalog/createBundle';
 
 describe('the committed bundle (update it with `npm run catalog`)', () => {
-  const freshBundle = createBundle('catalog');
+  const freshBundle = createBundle(CATALOG_DIRECTORY);
 
   it('has the content of a fresh build', () => {
     expect(readFileSync('src/data/catalog.json', 'utf8')).toBe(freshBundle.json);
@@ -59,5 +60,35 @@ describe('createBundle', () => {
   it('rejects a relative that has no file', () => {
     const traits = { ...calfRaise.traits, harder: ['wall-sit'] };
     expect(() => bundleCalfRaise({ traits })).toThrow('unknown slug "wall-sit"');
+  });
+
+  it('rejects a misspelled field', () => {
+    expect(() => bundleCalfRaise({ stillTime: 1 })).toThrow('stillTime');
+  });
+
+  it('names the track of an unknown joint', () => {
+    const tracks = [{ joint: 'tail', keys: [{ t: 0, rot: [0, 0, 0] }] }];
+    expect(() => bundleCalfRaise({ clip: { ...calfRaise.clip, tracks } })).toThrow(
+      'tracks[0].joint: unknown joint',
+    );
+  });
+
+  it('rejects a clip that the app would clamp', () => {
+    expect(() => bundleCalfRaise({ clip: { ...calfRaise.clip, durationSec: 11 } })).toThrow(
+      'durationClamped',
+    );
+  });
+
+  it('rejects checks without a planted contact', () => {
+    expect(() => bundleCalfRaise({ checks: { ...calfRaise.checks, planted: [] } })).toThrow('checks.planted');
+  });
+
+  it('samples the still pose at stillTimeSec', () => {
+    const keys = [0, 40, 90, 0].map((angle, timeSec) => ({ t: timeSec, rot: [angle, 0, 0] }));
+    const clip = { ...calfRaise.clip, durationSec: 3, tracks: [{ joint: 'l_knee', keys }] };
+
+    const [exercise] = JSON.parse(bundleCalfRaise({ clip, stillTimeSec: 1 }).json);
+
+    expect(exercise.stillPose).toEqual({ l_knee: [40, 0, 0] });
   });
 });

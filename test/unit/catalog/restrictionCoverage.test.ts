@@ -1,20 +1,15 @@
 import { RESTRICTIONS } from '@/core/ai/generatorChoices';
+import { findConflict } from '@/core/ai/programTarget';
 import { LEVELS } from '@/core/exercise/exercise';
 import { BUNDLED_CATALOG } from '@/data/bundledCatalog';
-
-const PREDICATES_BY_RESTRICTION = {
-  noJumps: (traits) => !traits.jumps,
-  easyOnWrists: (traits) => !traits.loadsWrists,
-  easyOnKnees: (traits) => !traits.loadsKnees,
-  standingOnly: (traits) => traits.standing,
-};
 
 const cases = LEVELS.flatMap((level) => RESTRICTIONS.map((restriction) => [level, restriction]));
 
 describe.each(cases)('the catalog at level %s with %s', (level, restriction) => {
-  const allowedExercises = BUNDLED_CATALOG.loadExercises()
-    .filter(({ traits }) => LEVELS.indexOf(traits.level) <= LEVELS.indexOf(level))
-    .filter(({ traits }) => PREDICATES_BY_RESTRICTION[restriction](traits));
+  const target = { minutes: 20, level, restrictions: [restriction] };
+  const allowedExercises = BUNDLED_CATALOG.loadExercises().filter(
+    (exercise) => findConflict(exercise, target) === null,
+  );
 
   function listByRole(role) {
     return allowedExercises.filter(({ traits }) => traits.role === role);
