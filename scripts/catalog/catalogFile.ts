@@ -54,8 +54,8 @@ const catalogFileSchema = z
       harder: z.array(z.string()),
     }),
     stillTimeSec: z.number().nonnegative().optional(),
-    checks: clipChecksSchema.optional(),
-    clip: clipSchema.optional(),
+    checks: clipChecksSchema,
+    clip: clipSchema,
   })
   .refine(({ defaultMode, defaultValue }) => isInRange(defaultValue, LIMITS[defaultMode]), {
     error: 'defaultValue is outside the limits of defaultMode',

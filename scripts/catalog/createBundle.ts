@@ -33,8 +33,8 @@ function toCatalogExercise(
     cues: file.cues,
     traits: { ...traits, easierIds: easier.map(resolveSlug), harderIds: harder.map(resolveSlug) },
     animationId: file.animationId,
-    stillPose: file.clip ? selectStillPose(file.clip, file.stillTimeSec) : {},
-    clip: file.clip ?? { skeleton: 'humanoid-v1', fps: 30, durationSec: 1, loop: true, tracks: [] },
+    stillPose: selectStillPose(file.clip, file.stillTimeSec),
+    clip: file.clip,
   };
 }
 

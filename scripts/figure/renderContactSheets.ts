@@ -26,15 +26,10 @@ function reportViolations(slug: string, violations: string[]): void {
   if (violations.length > 0) process.exitCode = 1;
 }
 
-/** Reads and checks one file. Returns no row if the file has no clip. */
-function loadRows(slug: string): SheetRow[] {
+function loadAndCheckRow(slug: string): SheetRow {
   const { clip, checks, stillTimeSec } = readCatalogFile(CATALOG_DIRECTORY, slug);
-  if (!clip || !checks) {
-    reportViolations(slug, ['clip or checks: missing']);
-    return [];
-  }
   reportViolations(slug, findClipViolations(clip, checks));
-  return [{ slug, clip, stillTimeSec }];
+  return { slug, clip, stillTimeSec };
 }
 
 function bundlePageScript(): string {
@@ -70,4 +65,4 @@ async function renderSheets(allRows: SheetRow[]): Promise<void> {
 }
 
 const slugs = positionals.length > 0 ? positionals : listSlugs(CATALOG_DIRECTORY);
-void renderSheets(slugs.flatMap(loadRows));
+void renderSheets(slugs.map(loadAndCheckRow));

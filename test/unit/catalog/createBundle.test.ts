@@ -62,6 +62,10 @@ describe('createBundle', () => {
     expect(() => bundleCalfRaise({ traits })).toThrow('unknown slug "wall-sit"');
   });
 
+  it.each(['clip', 'checks'])('rejects a file without %s', (field) => {
+    expect(() => bundleCalfRaise({ [field]: undefined })).toThrow(`at ${field}`);
+  });
+
   it('rejects a misspelled field', () => {
     expect(() => bundleCalfRaise({ stillTime: 1 })).toThrow('stillTime');
   });
