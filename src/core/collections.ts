@@ -20,3 +20,14 @@ export function splitIntoChunks<T>(elements: readonly T[], chunkSize: number): T
     elements.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
   );
 }
+
+/** Removes `element` if present, otherwise appends it. */
+export function toggleElement<T>(elements: readonly T[], element: T): T[] {
+  return elements.includes(element) ? elements.filter((other) => other !== element) : [...elements, element];
+}
+
+/** Returns the value of `key` that all `elements` share, or null if they differ or there are none. */
+export function findCommonValue<T, Key extends keyof T>(elements: readonly T[], key: Key): T[Key] | null {
+  const [first] = elements;
+  return first && elements.every((element) => element[key] === first[key]) ? first[key] : null;
+}

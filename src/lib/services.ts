@@ -1,5 +1,6 @@
 import type { AiClient, AiCredentials, AiProvider } from '@/core/ai/aiClient';
 import type { Language } from '@/core/text/language';
+import type { SoundName } from '@/core/workout/sounds';
 
 export type SqlValue = string | number | null;
 
@@ -36,8 +37,6 @@ export interface ConnectivityService {
   /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
-
-export type SoundName = 'tick' | 'work' | 'rest' | 'roundEnd' | 'finish';
 
 export interface SoundPlayer {
   playSound(name: SoundName): void;

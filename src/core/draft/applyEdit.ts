@@ -46,7 +46,7 @@ function mutateDraft(draft: Draft, edit: DraftEdit): void {
     case 'updateCircuit':
       return updateCircuit(draft, edit.circuitKey, edit.changes);
     case 'applyPreset':
-      return applyPreset(draft, edit.circuitKey, edit.preset);
+      return applyPreset(draft, edit.circuitKey, edit.presetId);
     case 'moveCircuit':
       return moveCircuit(draft, edit.circuitKey, edit.toIndex);
     case 'duplicateCircuit':

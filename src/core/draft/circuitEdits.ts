@@ -1,14 +1,14 @@
 import type { Circuit } from '../program/program';
 import { createDraftCircuit, createEmptyCircuit, getCircuit, syncSingleItemRest, type Draft } from './draft';
 import { updateItem } from './itemEdits';
-import type { TimingPreset } from './timingPresets';
+import { TIMING_PRESETS, type PresetId } from './timingPresets';
 
 export type CircuitChanges = Partial<Omit<Circuit, 'items'>>;
 
 export type CircuitEdit =
   | { type: 'addCircuit'; defaultRestSec: number }
   | { type: 'updateCircuit'; circuitKey: number; changes: CircuitChanges }
-  | { type: 'applyPreset'; circuitKey: number; preset: TimingPreset }
+  | { type: 'applyPreset'; circuitKey: number; presetId: PresetId }
   | { type: 'moveCircuit'; circuitKey: number; toIndex: number }
   | { type: 'duplicateCircuit'; circuitKey: number }
   | { type: 'deleteCircuit'; circuitKey: number };
@@ -46,14 +46,14 @@ export function duplicateCircuit(draft: Draft, circuitKey: number): void {
   insertCircuitsAfter(draft, circuitKey, [getCircuit(draft, circuitKey)]);
 }
 
-export function applyPreset(draft: Draft, circuitKey: number, preset: TimingPreset): void {
-  const { mode, value, restAfterSec, rounds, restBetweenRoundsSec } = preset;
+export function applyPreset(draft: Draft, circuitKey: number, presetId: PresetId): void {
+  const { mode, value, restAfterSec, rounds, restBetweenRoundsSec } = TIMING_PRESETS[presetId];
   const circuit = getCircuit(draft, circuitKey);
   Object.assign(circuit, { rounds, restBetweenRoundsSec });
   for (const item of circuit.items) updateItem(item, { mode, value, restAfterSec, stepPerRound: 0 });
 
   // Straight sets finish every set of one exercise before the next, so each item needs its own circuit.
-  if (preset.id === 'straightSets') {
+  if (presetId === 'straightSets') {
     const laterItems = circuit.items.splice(1);
     insertCircuitsAfter(
       draft,

@@ -1,8 +1,5 @@
-import type { Mode } from '../exercise/exercise';
+import { INITIAL_VALUES } from '../exercise/exercise';
 import type { Circuit, CircuitItem, ProgramContent } from '../program/program';
-
-/** The value of a mode that an item has not had yet. */
-export const INITIAL_VALUES: Record<Mode, number> = { timed: 30, reps: 10 };
 
 const INITIAL_ROUNDS = 3;
 

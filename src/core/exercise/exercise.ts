@@ -7,6 +7,9 @@ export type MuscleGroup = (typeof MUSCLE_GROUPS)[number];
 export const MODES = ['timed', 'reps'] as const;
 export type Mode = (typeof MODES)[number];
 
+/** The value that a form offers for a mode that has none yet. */
+export const INITIAL_VALUES: Record<Mode, number> = { timed: 30, reps: 10 };
+
 /** In ascending order of difficulty. */
 export const LEVELS = ['beginner', 'intermediate', 'advanced'] as const;
 export type Level = (typeof LEVELS)[number];

@@ -6,7 +6,7 @@ export type InputError = {
   /** Location in the document, such as `['circuits', 1, 'items', 2, 'mode']`. `invalid` has `issue.path`. */
   path?: PropertyKey[];
 } & (
-  | { code: 'empty' | 'unreadableFile' | 'notUtf8' | 'noJson' | 'cutOff' }
+  | { code: 'empty' | 'emptyClipboard' | 'unreadableFile' | 'notUtf8' | 'noJson' | 'cutOff' }
   | { code: 'tooLarge' | 'exportTooLarge'; maxMegabytes: number }
   | { code: 'syntax' | 'abbreviated'; line: number }
   | { code: 'notProgram' | 'notClip' | 'clipAsProgram' | 'programAsClip' }
@@ -25,6 +25,7 @@ export type InputError = {
 
 const DESCRIPTIONS: Record<InputError['code'], string> = {
   empty: 'the text is empty',
+  emptyClipboard: 'the clipboard is empty or unreadable',
   unreadableFile: 'the file could not be read',
   notUtf8: 'the bytes are not valid UTF-8',
   noJson: 'the text contains no JSON object',

@@ -29,6 +29,11 @@ export interface ProgramContent {
   circuits: Circuit[];
 }
 
+export interface ItemPosition {
+  circuitIndex: number;
+  itemIndex: number;
+}
+
 export const PROGRAM_ORIGINS = ['manual', 'ai', 'imported'] as const;
 export type ProgramOrigin = (typeof PROGRAM_ORIGINS)[number];
 
@@ -56,4 +61,9 @@ export interface ProgramFilter {
 
 export function listItems(circuits: readonly Circuit[]): CircuitItem[] {
   return circuits.flatMap((circuit) => circuit.items);
+}
+
+/** Returns each exercise id once, in order of first use. */
+export function listExerciseIds(circuits: readonly Circuit[]): string[] {
+  return [...new Set(listItems(circuits).map((item) => item.exerciseId))];
 }

@@ -65,8 +65,10 @@ const circuitSchema = z
   })
   .superRefine(checkItemValues);
 
+const nameSchema = createNameSchema(LIMITS.programNameLength);
+
 const programSchema = z.object({
-  name: createNameSchema(LIMITS.programNameLength),
+  name: nameSchema,
   notes: createTextSchema('notesLength', LIMITS.programNotesLength),
   circuits: z.array(circuitSchema).superRefine(checkCounts),
 });
@@ -74,4 +76,12 @@ const programSchema = z.object({
 /** The one program validator, shared by the editor, import and AI replies. Empty means valid. */
 export function validateProgram(content: ProgramContent): ValidationIssue[] {
   return collectIssues(programSchema, content);
+}
+
+export function validateProgramName(name: string): ValidationIssue[] {
+  return collectIssues(nameSchema, name);
+}
+
+export function validateRest(restSec: number): ValidationIssue[] {
+  return collectIssues(restSchema, restSec);
 }

@@ -10,6 +10,7 @@ export type RuleName =
   | 'noteLength'
   | 'descriptionLength'
   | 'textLength'
+  | 'feedbackRequired'
   | 'cueCount'
   | 'cueLength'
   | 'circuitRequired'

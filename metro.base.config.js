@@ -1,0 +1,12 @@
+/** Applies the Metro settings that every entry point shares. */
+function withRoundworkDefaults(config) {
+  // Drizzle's generated migrations import .sql files.
+  config.resolver.sourceExts.push('sql');
+  // Inline requires evaluate a module at its first use, which keeps three, zod and the catalog out of start-up.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return config;
+}
+
+module.exports = { withRoundworkDefaults };
