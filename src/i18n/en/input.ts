@@ -1,6 +1,8 @@
 export const input = {
   errors: {
     empty: 'There is nothing to read: the text is empty.',
+    emptyClipboard:
+      'The clipboard is empty, or pasting was not allowed. Paste the text into the box instead.',
     unreadableFile: 'The file could not be opened. Save it to this device and choose it again.',
     notUtf8: 'This file is not UTF-8 text. Choose a program file, or save it again as UTF-8.',
     noJson:

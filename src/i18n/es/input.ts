@@ -3,6 +3,7 @@ import type { input as en } from '../en/input';
 export const input: typeof en = {
   errors: {
     empty: 'No hay nada que leer: el texto está vacío.',
+    emptyClipboard: 'El portapapeles está vacío o no se permitió pegar. Pega el texto en el cuadro.',
     unreadableFile: 'No se pudo abrir el archivo. Guárdalo en este dispositivo y vuelve a elegirlo.',
     notUtf8: 'Este archivo no es texto UTF-8. Elige un archivo de programa o vuelve a guardarlo como UTF-8.',
     noJson:

@@ -1,0 +1,43 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { RADIUS, SPACE } from '@/theme/metrics';
+import { AppText } from './AppText';
+import { Overlay, type OverlayProps } from './Overlay';
+
+interface DialogProps extends Pick<OverlayProps, 'title' | 'onClose' | 'children'> {
+  message?: string;
+}
+
+export function Dialog({ title, message, onClose, children }: DialogProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Overlay title={title} position="center" onClose={onClose}>
+      <View style={[styles.dialog, { marginBottom: insets.bottom + SPACE.md }]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          {message !== undefined && <AppText tone="secondary">{message}</AppText>}
+          {children}
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  dialog: {
+    flexShrink: 1,
+    width: '90%',
+    maxWidth: 400,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: palette.card,
+  },
+  content: { gap: SPACE.md, padding: SPACE.lg },
+}));

@@ -1,0 +1,58 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { RADIUS, SPACE } from '@/theme/metrics';
+import { usePalette } from '@/theme/palette';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { layout } from './layoutStyles';
+
+const ICONS = {
+  accent: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  danger: 'alert-circle-outline',
+} satisfies Record<string, IconName>;
+
+interface NoticeProps extends PropsWithChildren {
+  tone: keyof typeof ICONS;
+  message: string;
+  details?: string[];
+  testID?: string;
+}
+
+export function Notice({ tone, message, details = [], testID, children }: NoticeProps) {
+  const styles = useStyles();
+  const palette = usePalette();
+  useAnnouncement(message);
+
+  return (
+    <View testID={testID} style={[styles.notice, { borderColor: palette.text[tone] }]}>
+      <Icon name={ICONS[tone]} tone={tone} />
+      <View style={styles.content}>
+        <AppText role={tone === 'danger' ? 'alert' : 'status'} variant="labelStrong">
+          {message}
+        </AppText>
+        {details.map((detail, index) => (
+          <AppText key={index} variant="label" tone="secondary">
+            {detail}
+          </AppText>
+        ))}
+        {children && <View style={layout.wrapRow}>{children}</View>}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  notice: {
+    flexDirection: 'row',
+    gap: SPACE.sm,
+    padding: SPACE.sm + SPACE.xs,
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+    backgroundColor: palette.card,
+  },
+  content: { flex: 1, gap: SPACE.xs },
+}));

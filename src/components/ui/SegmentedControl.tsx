@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { RADIUS, SPACE } from '@/theme/metrics';
+import { AppText } from './AppText';
+import type { SingleChoiceProps } from './RadioChips';
+import { Touchable } from './Touchable';
+
+export function SegmentedControl<Option extends string>({
+  label,
+  options,
+  value,
+  getOptionLabel,
+  onChange,
+}: SingleChoiceProps<Option>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => (
+        <Touchable
+          key={option}
+          role="radio"
+          label={getOptionLabel(option)}
+          aria-checked={option === value}
+          haptic="selection"
+          style={[styles.segment, option === value && styles.selected]}
+          onPress={() => onChange(option)}
+        >
+          <AppText variant="labelStrong" tone={option === value ? 'onAccent' : 'secondary'} align="center">
+            {getOptionLabel(option)}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((palette) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: RADIUS.field,
+    backgroundColor: palette.inset,
+  },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.field },
+  selected: { backgroundColor: palette.accentFill },
+}));

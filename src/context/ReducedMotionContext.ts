@@ -1,0 +1,4 @@
+import { createRequiredContext } from './createRequiredContext';
+
+export const [ReducedMotionContext, useReducedMotion] =
+  createRequiredContext<boolean>('ReducedMotionContext');

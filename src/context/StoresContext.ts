@@ -1,0 +1,4 @@
+import type { Stores } from '@/lib/db/openStores';
+import { createRequiredContext } from './createRequiredContext';
+
+export const [StoresContext, useStores] = createRequiredContext<Stores>('StoresContext');

@@ -1,0 +1,31 @@
+export const settings = {
+  title: 'Settings',
+  done: 'Done',
+  general: 'General',
+  language: 'Language',
+  languageName: 'English',
+  sound: 'Sound',
+  soundHint: 'Beeps during workouts',
+  defaultRest: 'Default rest',
+  ai: 'AI',
+  aiOptional:
+    'AI is optional. To use it, choose a provider and add your own key. The text of your requests goes to that provider only.',
+  provider: 'Provider',
+  apiKey: 'API key',
+  apiKeyPlaceholder: 'Your {{provider}} key',
+  keySaved: 'Saved on this device.',
+  keyUnreadable: 'The saved key could not be read. Enter it again.',
+  model: 'Model',
+  modelHint: 'Leave it empty to use {{model}}.',
+  testKey: 'Test key',
+  removeKey: 'Remove key',
+  keyWorks: 'The key works with {{model}}.',
+  privacyNote:
+    'When you tap an AI button, your request, and the program or exercise it is about, goes straight to {{provider}}, which may charge your account. Nothing is sent at any other time.',
+  about: 'About',
+  welcomeTitle: 'Welcome to Roundwork',
+  disclaimer:
+    'Roundwork is a fitness tool, not medical advice. Stop if something hurts, and ask a health professional if you are unsure whether exercise is right for you.',
+  localData: 'No account and no tracking. Your programs, exercises and history stay on this device.',
+  version: 'Roundwork {{version}}',
+};

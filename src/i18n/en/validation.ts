@@ -1,0 +1,30 @@
+export const validation = {
+  nameRequired: 'Enter a name',
+  nameLength: 'The name can have up to {{max}} characters',
+  notesLength: 'Notes can have up to {{max, number}} characters',
+  noteLength: 'The note can have up to {{max}} characters',
+  descriptionLength: 'The description can have up to {{max, number}} characters',
+  textLength: 'This text can have up to {{max, number}} characters',
+  feedbackRequired: 'Say what should change',
+  cueCount: 'An exercise can have up to {{max}} cues',
+  cueLength: 'A cue can have up to {{max}} characters',
+  circuitRequired: 'Add at least one circuit',
+  circuitCount: 'A program can have up to {{max}} circuits',
+  itemRequired: 'Add at least one exercise',
+  itemCount: 'A program can have up to {{max, number}} exercises in all',
+  rounds: 'Rounds must be {{min}}–{{max}}',
+  rest: 'Rest must be {{min}}–{{max}} s',
+  minutes: 'Minutes must be {{min}}–{{max}}',
+  timed: 'Time must be {{min}}–{{max}} s',
+  reps: 'Reps must be {{min}}–{{max}}',
+  timedLadder: 'Round {{round}} would be {{value}} s. Time must be {{min}}–{{max}} s',
+  repsLadder: 'Round {{round}} would be {{value}} reps. Reps must be {{min}}–{{max}}',
+};
+
+export const location = {
+  circuits: 'circuit {{number}}',
+  items: 'item {{number}}',
+  exercises: 'personal exercise {{number}}',
+  tracks: 'track {{number}}',
+  keys: 'keyframe {{number}}',
+};

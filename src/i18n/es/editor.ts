@@ -1,0 +1,87 @@
+import type * as en from '../en/editor';
+
+export const editor: typeof en.editor = {
+  newTitle: 'Nuevo programa',
+  editTitle: 'Editar programa',
+  namePlaceholder: 'Circuito de la mañana',
+  addNotes: 'Añadir notas',
+  startFromTemplate: 'Usar una plantilla',
+  templates: 'Plantillas',
+  addCircuit: 'Añadir circuito',
+  addExercises: 'Añadir ejercicios',
+  undo: 'Deshacer',
+  redo: 'Rehacer',
+  swap: 'Cambiar',
+  move: 'Mover {{name}}',
+  moveUp: 'Subir',
+  moveDown: 'Bajar',
+  moveTo: 'Mover a {{name}}',
+  itemNote: 'Nota',
+  itemNotePlaceholder: 'Se muestra al entrenar',
+  timingForAll: 'Ajustar todos',
+  presets: 'Formatos',
+  customTiming: 'Personalizado',
+  nameCircuit: 'Poner nombre',
+  circuitName: 'Nombre del circuito',
+  suggestedNames: 'Nombres sugeridos',
+  followedBy: {
+    roundRest: 'fin de ronda',
+    circuitEnd: 'fin del circuito',
+  },
+  unusedItemRest: {
+    roundRest: 'No se aplica: sigue el descanso entre rondas',
+    circuitEnd: 'No se aplica: aquí termina el circuito',
+  },
+  unusedRoundRest: 'Requiere 2 rondas o más',
+  followsRoundRest: 'Segundos, como entre rondas',
+  useRoundRest: 'Usar el descanso entre rondas',
+  autosaveFailed: 'No se pudo guardar el borrador. Guarda ahora para no perderlo.',
+};
+
+export const timing: typeof en.timing = {
+  mode: 'Modo',
+  modes: {
+    timed: 'Tiempo',
+    reps: 'Repeticiones',
+  },
+  amounts: {
+    timed: 'Segundos',
+    reps: 'Repeticiones',
+  },
+  seconds: 'Segundos',
+  rounds: 'Rondas',
+  rest: 'Descanso',
+  restAfter: 'Descanso después',
+  restAfterEach: 'Descanso tras cada uno',
+  restBetweenRounds: 'Descanso entre rondas',
+  restBeforeNextCircuit: 'Descanso entre circuitos',
+  eachSide: 'Por lado',
+  eachSideHint: 'Izquierdo y luego derecho',
+  ladder: 'Escalera',
+  ladderHint: 'Cambia la cantidad en cada ronda',
+  ladderDirection: 'Sentido de la escalera',
+  directions: {
+    down: 'Descendente',
+    up: 'Ascendente',
+  },
+  changePerRound: 'Cambio por ronda',
+  presets: {
+    tabata: 'Tabata 20/10',
+    interval40: '40/20',
+    interval30: '30/30',
+    interval45: '45/15',
+    straightSets: 'Series clásicas',
+  },
+};
+
+export const picker: typeof en.picker = {
+  choose: 'Elige ejercicios',
+  add_one: 'Añadir {{count}} ejercicio',
+  add_other: 'Añadir {{count}} ejercicios',
+  recent: 'Usados hace poco',
+  easier: 'Más fáciles',
+  harder: 'Más difíciles',
+  similar: 'Parecidos',
+  swapTitle: 'Cambiar {{name}}',
+  showDemo: 'Ver {{name}} en 3D',
+};

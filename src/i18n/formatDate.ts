@@ -1,0 +1,16 @@
+import type { TFunction } from 'i18next';
+
+/** Formats the local day of `timestamp` as "today", "yesterday" or a date, with the year if it is not this one. */
+export function formatDay(t: TFunction, timestamp: string): string {
+  const date = new Date(timestamp);
+  const today = new Date();
+  const yesterday = new Date(today.getFullYear(), today.getMonth(), today.getDate() - 1);
+  if (date.toDateString() === today.toDateString()) return t('dates.today');
+  if (date.toDateString() === yesterday.toDateString()) return t('dates.yesterday');
+  return t(date.getFullYear() === today.getFullYear() ? 'dates.day' : 'dates.dayWithYear', { date });
+}
+
+export function formatDayAndTime(t: TFunction, timestamp: string): string {
+  const text = t('dates.dayAndTime', { day: formatDay(t, timestamp), date: new Date(timestamp) });
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -1,0 +1,10 @@
+import { router } from 'expo-router';
+
+/** Goes back, or to Programs if a deep link opened the current screen. */
+export function navigateBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace('/');
+  }
+}
