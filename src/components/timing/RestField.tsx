@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { LIMITS } from '@/core/limits';
+import { NumberField, type NumberFieldProps } from '../ui/NumberField';
+import { STEPPER_INCREMENTS } from './AmountField';
+
+interface RestFieldProps extends Omit<NumberFieldProps, 'range' | 'isDimmed'> {
+  /** Dims the field and explains why this rest does not play. */
+  unusedReason?: string;
+}
+
+export function RestField({ unusedReason, hint, ...fieldProps }: RestFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <NumberField
+      range={LIMITS.restSec}
+      step={STEPPER_INCREMENTS.timed}
+      hint={unusedReason ?? hint ?? t('timing.seconds')}
+      isDimmed={unusedReason !== undefined}
+      {...fieldProps}
+    />
+  );
+}
