@@ -1,0 +1,59 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useExercisesById } from '@/context/ExercisesContext';
+import { createRefineRequest, getShownContent } from '@/core/ai/programPreview';
+import { useProgramGenerator, type ProgramGenerator } from '@/hooks/ai/useProgramGenerator';
+import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { PreviewScreen } from './PreviewScreen';
+import { RevisionForm } from './RevisionForm';
+
+/** The request, preview and refine views. Once there is a result, Back from a form returns to the preview. */
+export function GeneratorFlow({
+  renderRequestForm,
+}: {
+  renderRequestForm: (generator: ProgramGenerator) => ReactNode;
+}) {
+  const { t } = useTranslation();
+  const library = useExercisesById();
+  const generator = useProgramGenerator(useLocalSearchParams().via === 'chat');
+  const { view, preview } = generator;
+  const leaveGuard = useLeaveGuard(preview !== undefined, (cancelLeave) => {
+    if (view === 'preview') return;
+    cancelLeave();
+    generator.showView('preview');
+  });
+
+  function openInEditor(programId: string) {
+    leaveGuard.allowLeave();
+    router.replace(`/programs/${programId}/edit`);
+  }
+
+  if (!preview || view === 'request') return renderRequestForm(generator);
+  if (view === 'refine') {
+    return (
+      <RevisionForm
+        generator={generator}
+        title={t('ai.refine')}
+        submitLabel={t('ai.refine')}
+        intro={t('generator.refineIntro', { name: getShownContent(preview).name })}
+        createRequest={(instruction) => createRefineRequest(preview, library, instruction)}
+      />
+    );
+  }
+  return (
+    <>
+      <PreviewScreen generator={generator} preview={preview} onSaved={openInEditor} />
+      {leaveGuard.isConfirming && (
+        <ConfirmDialog
+          title={t('generator.leaveTitle')}
+          message={t('generator.leaveMessage')}
+          confirmLabel={t('common.discard')}
+          onConfirm={leaveGuard.confirmLeave}
+          onCancel={leaveGuard.cancelLeave}
+        />
+      )}
+    </>
+  );
+}
