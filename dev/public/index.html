@@ -1,0 +1,32 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
+    <title>Roundwork</title>
+    <style>
+      html,
+      body {
+        height: 100%;
+        overflow: hidden;
+        color-scheme: light dark;
+        background: light-dark(#e5e5ea, #1c1c1e);
+      }
+      #root {
+        display: flex;
+        height: 100%;
+      }
+      /* With a mouse, show a phone-width column. The transform confines fixed-position modals to it. */
+      @media (pointer: fine) {
+        html body {
+          max-width: 430px;
+          margin: 0 auto;
+          transform: translateZ(0);
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
