@@ -32,6 +32,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
       const rows = await connection.execute(statement, params);
       return { rows: (method === 'get' ? rows[0] : rows) as unknown[] };
     },
+    // No batch callback. The driver ignores `casing` unless the config is its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
   await orm.run(sql`pragma foreign_keys = on`);
