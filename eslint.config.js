@@ -14,6 +14,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true } },
     rules: {
       eqeqeq: 'error',
+      'import/no-named-as-default-member': 'off',
       'import/order': ['error', { groups: ['builtin', 'external', 'internal', 'parent', 'sibling'] }],
     },
   },

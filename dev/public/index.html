@@ -17,6 +17,13 @@
         display: flex;
         height: 100%;
       }
+      /* react-native-web outlines a modal's backdrop, and ignores thumbColor while a switch is on. */
+      [tabindex='-1'] {
+        outline: none;
+      }
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
       /* With a mouse, show a phone-width column. The transform confines fixed-position modals to it. */
       @media (pointer: fine) {
         html body {

@@ -38,7 +38,7 @@ export const CircuitHeaderRow = memo(function CircuitHeaderRow({
   const summary = joinCaption(
     isCollapsed && t('circuit.exerciseCount', { count: circuit.items.length }),
     t('circuit.roundCount', { count: circuit.rounds }),
-    durationSec !== undefined && formatClock(durationSec),
+    durationSec !== undefined && durationSec > 0 && formatClock(durationSec),
   );
   const showMenu = () => showOverlay({ type: 'circuitMenu', circuitKey: circuit.key });
 

@@ -2,7 +2,7 @@ import type { ProgramOrigin } from '@/core/program/program';
 import { Icon, type IconName } from '../ui/Icon';
 
 const ORIGIN_ICONS: Record<ProgramOrigin, IconName> = {
-  manual: 'pencil-outline',
+  manual: 'create-outline',
   ai: 'sparkles-outline',
   imported: 'download-outline',
 };

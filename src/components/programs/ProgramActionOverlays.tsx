@@ -22,7 +22,7 @@ export function ProgramActionOverlays({ actions, onDeleted }: ProgramActionOverl
     return [
       {
         label: t('programs.rename'),
-        icon: 'pencil-outline',
+        icon: 'text-outline',
         onSelect: () => setOverlay({ type: 'rename', program }),
       },
       { label: t('common.duplicate'), icon: 'copy-outline', onSelect: () => duplicateProgram.mutate(id) },

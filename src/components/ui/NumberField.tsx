@@ -79,6 +79,7 @@ export function NumberField({
             label={label}
             accessibilityHint={labelProps.hint}
             value={isTyping ? typedText : String(value ?? '')}
+            placeholder={value === null ? '–' : undefined}
             isFocused={isFocused}
             isInvalid={visibleError !== undefined}
             inputMode="numeric"

@@ -15,20 +15,19 @@ export function useSessionLog(programId: string, state: PlayerState, isDone: boo
   const [startedAtMs] = useState(state.wallClockMs);
   const [hasFailed, setHasFailed] = useState(false);
 
-  async function saveLog() {
-    try {
-      await sessionLogs.saveLog({
-        id,
-        programId,
-        startedAt: new Date(startedAtMs).toISOString(),
-        endedAt: new Date(startedAtMs + state.elapsedMs).toISOString(),
-        status: isDone ? 'finished' : 'abandoned',
-        ...countOutcomes(state.outcomes),
-      });
-      setHasFailed(false);
-    } catch {
-      setHasFailed(true);
-    }
+  function saveLog() {
+    const write = sessionLogs.saveLog({
+      id,
+      programId,
+      startedAt: new Date(startedAtMs).toISOString(),
+      endedAt: new Date(startedAtMs + state.elapsedMs).toISOString(),
+      status: isDone ? 'finished' : 'abandoned',
+      ...countOutcomes(state.outcomes),
+    });
+    return write.then(
+      () => setHasFailed(false),
+      () => setHasFailed(true),
+    );
   }
 
   const saveLatestLog = useEffectEvent(saveLog);
