@@ -13,14 +13,9 @@ export type Palette = Record<`${keyof FigureColors | 'body' | 'dark'}Color`, { v
 const BODY_COLOR = '#C9D3DA';
 const DARK_COLOR = '#3A4650';
 
-/**
- * three's working color space. Declaring it for both input and output turns off color conversion, so the
- * background reaches the screen with exactly the value of the surrounding view.
- */
-export const PASSTHROUGH_COLOR_SPACE = LinearSRGBColorSpace;
-
+/** Declares `style` in three's working color space, which turns off input conversion. */
 function parseColor(style: string): Color {
-  return new Color().setStyle(style, PASSTHROUGH_COLOR_SPACE);
+  return new Color().setStyle(style, LinearSRGBColorSpace);
 }
 
 export function createPalette({ background, floor, accent }: FigureColors): Palette {

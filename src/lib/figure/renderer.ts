@@ -1,6 +1,5 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
-import { WebGLRenderer } from 'three';
-import { PASSTHROUGH_COLOR_SPACE } from './palette';
+import { LinearSRGBColorSpace, WebGLRenderer } from 'three';
 
 export function createRenderer(
   gl: ExpoWebGLRenderingContext,
@@ -14,7 +13,8 @@ export function createRenderer(
     removeEventListener: () => {},
   };
   const renderer = new WebGLRenderer({ canvas: canvas as HTMLCanvasElement, context: gl });
-  renderer.outputColorSpace = PASSTHROUGH_COLOR_SPACE;
+  // No output conversion, so the background reaches the screen with the value of the surrounding view.
+  renderer.outputColorSpace = LinearSRGBColorSpace;
   renderer.debug.onShaderError = (_context, program, vertexShader, fragmentShader) => {
     const logs = [
       gl.getProgramInfoLog(program),
