@@ -10,4 +10,6 @@ export const MAX_CONTENT_WIDTH = 640;
 const NARROW_PHONE_WIDTH = 360;
 
 // Phones are locked to portrait, so the width that decides this does not change.
-export const GUTTER = Dimensions.get('window').width < NARROW_PHONE_WIDTH ? SPACE.md : SPACE.lg;
+export const IS_NARROW_PHONE = Dimensions.get('window').width < NARROW_PHONE_WIDTH;
+
+export const GUTTER = IS_NARROW_PHONE ? SPACE.md : SPACE.lg;

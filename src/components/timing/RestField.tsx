@@ -14,7 +14,8 @@ export function RestField({ unusedReason, hint, ...fieldProps }: RestFieldProps)
     <NumberField
       range={LIMITS.restSec}
       step={STEPPER_INCREMENTS.timed}
-      hint={unusedReason ?? hint ?? t('timing.seconds')}
+      hint={unusedReason === undefined ? (hint ?? t('timing.seconds')) : undefined}
+      footnote={unusedReason}
       isDimmed={unusedReason !== undefined}
       {...fieldProps}
     />

@@ -6,6 +6,7 @@ import { useFieldFocus } from '@/hooks/ui/useFieldFocus';
 import { SPACE } from '@/theme/metrics';
 import { usePalette } from '@/theme/palette';
 import { getMaxFontScale } from '@/theme/textStyles';
+import { AppText } from './AppText';
 import { BaseInput } from './BaseInput';
 import { IconButton } from './IconButton';
 import { layout } from './layoutStyles';
@@ -20,6 +21,8 @@ export interface NumberFieldProps extends RowLabelProps {
   /** Bounds the steppers. Typed values are not clamped, so that validation can name the limit. */
   range: Range;
   step?: number;
+  /** Shown below the field, at full width. */
+  footnote?: string;
   error?: ReactElement;
   inputRef?: Ref<TextInput>;
   /** An emptied field reports 0. */
@@ -30,6 +33,7 @@ export function NumberField({
   value,
   range,
   step = 1,
+  footnote,
   error,
   inputRef,
   onChange,
@@ -77,7 +81,7 @@ export function NumberField({
           <BaseInput
             ref={inputRef}
             label={label}
-            accessibilityHint={labelProps.hint}
+            accessibilityHint={footnote ?? labelProps.hint}
             value={isTyping ? typedText : String(value ?? '')}
             placeholder={value === null ? '–' : undefined}
             isFocused={isFocused}
@@ -104,6 +108,11 @@ export function NumberField({
           />
         </View>
       </View>
+      {footnote !== undefined && (
+        <AppText variant="caption" tone="faint">
+          {footnote}
+        </AppText>
+      )}
       {visibleError}
     </View>
   );

@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { layout } from './layoutStyles';
 
 const MIN_LABEL_WIDTH = 88;
+const ICON_COLUMN_WIDTH = 28;
 
 export interface RowLabelProps {
   label: string;
@@ -17,7 +18,9 @@ export interface RowLabelProps {
 export function RowLabel({ label, hint, icon, isDimmed }: RowLabelProps) {
   const { fontScale } = useWindowDimensions();
   return (
-    <View style={[styles.container, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
+    <View
+      style={[styles.container, { flexBasis: MIN_LABEL_WIDTH * fontScale + (icon ? ICON_COLUMN_WIDTH : 0) }]}
+    >
       {icon && <Icon name={icon} />}
       <View style={layout.fill}>
         <AppText variant="label" tone={isDimmed ? 'faint' : 'main'}>

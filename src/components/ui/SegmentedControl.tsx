@@ -41,6 +41,11 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: RADIUS.field,
     backgroundColor: palette.inset,
   },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACE.xs, borderRadius: RADIUS.field },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs / 2,
+    borderRadius: RADIUS.field,
+  },
   selected: { backgroundColor: palette.accentFill },
 }));

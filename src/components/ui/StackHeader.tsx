@@ -2,7 +2,7 @@ import { Children, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { navigateBack } from '@/lib/navigation';
-import { MIN_TARGET_SIZE, SPACE } from '@/theme/metrics';
+import { IS_NARROW_PHONE, MIN_TARGET_SIZE, SPACE } from '@/theme/metrics';
 import { FIXED_LAYOUT_FONT_SCALE } from '@/theme/textStyles';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -16,12 +16,12 @@ interface StackHeaderProps extends PropsWithChildren {
 /** `children` are the trailing icon buttons. */
 export function StackHeader({ title, onBack = navigateBack, children }: StackHeaderProps) {
   const { t } = useTranslation();
-  // Equal sides keep the title centered.
+  // Equal sides center the title. A narrow phone gives the leading side's spare width to the title.
   const sideWidth = MIN_TARGET_SIZE * Math.max(1, Children.toArray(children).length);
 
   return (
     <View style={styles.header}>
-      <View style={{ width: sideWidth }}>
+      <View style={{ width: IS_NARROW_PHONE ? MIN_TARGET_SIZE : sideWidth }}>
         <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />
       </View>
       <AppText

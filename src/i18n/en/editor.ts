@@ -30,7 +30,7 @@ export const editor = {
     roundRest: 'Not played: the round rest follows',
     circuitEnd: 'Not played: the circuit ends here',
   },
-  unusedRoundRest: 'Needs 2 or more rounds',
+  unusedRoundRest: 'Not played: there is only one round',
   followsRoundRest: 'Seconds, as the round rest',
   useRoundRest: 'Use the round rest',
   autosaveFailed: 'The draft could not be stored. Save now so that you don’t lose it.',

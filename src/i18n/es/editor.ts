@@ -32,7 +32,7 @@ export const editor: typeof en.editor = {
     roundRest: 'No se aplica: sigue el descanso entre rondas',
     circuitEnd: 'No se aplica: aquí termina el circuito',
   },
-  unusedRoundRest: 'Requiere 2 rondas o más',
+  unusedRoundRest: 'No se aplica: solo hay una ronda',
   followsRoundRest: 'Segundos, como entre rondas',
   useRoundRest: 'Usar el descanso entre rondas',
   autosaveFailed: 'No se pudo guardar el borrador. Guarda ahora para no perderlo.',
