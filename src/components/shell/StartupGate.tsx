@@ -9,8 +9,6 @@ import { FONT_SOURCES } from '@/theme/textStyles';
 import { ErrorState, type FaultKind } from '../ui/ErrorState';
 import { Screen } from '../ui/Screen';
 
-void SplashScreen.preventAutoHideAsync();
-
 function classifyStartupError(error: Error | null): FaultKind {
   if (error instanceof NewerDatabaseError) return 'databaseNewer';
   if (error instanceof DatabaseInUseError) return 'databaseInUse';
