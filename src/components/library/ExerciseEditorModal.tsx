@@ -9,6 +9,7 @@ import { validateExercise } from '@/core/exercise/validateExercise';
 import { useSaveExercise } from '@/hooks/data/exerciseQueries';
 import { useLanguage } from '@/hooks/ui/useLanguage';
 import { useFormIssues } from '@/hooks/ui/useFormIssues';
+import { useModalDismissal } from '@/hooks/ui/useModalDismissal';
 import { ActionButton } from '../ui/ActionButton';
 import { BottomBar } from '../ui/BottomBar';
 import { DiscardChangesDialog } from '../ui/DiscardChangesDialog';
@@ -40,10 +41,14 @@ export function ExerciseEditorModal({
   );
   const [values, setValues] = useState(initialValues);
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
-  const saveExercise = useSaveExercise(id, (saved) => {
-    onClose();
-    onSaved?.(saved);
-  });
+  const editorModal = useModalDismissal();
+  const discardDialog = useModalDismissal();
+  const saveExercise = useSaveExercise(id, (saved) =>
+    editorModal.runAfterDismissal(() => {
+      onClose();
+      onSaved?.(saved);
+    }),
+  );
   const fields = toExerciseFields(values, language, exercise);
   const { visibleIssues, revealRequest, validateForm } = useFormIssues(validateExercise(fields));
 
@@ -57,7 +62,11 @@ export function ExerciseEditorModal({
   }
 
   return (
-    <FullScreenModal title={t(exercise ? 'exercise.editTitle' : 'exercise.newTitle')} onClose={handleClose}>
+    <FullScreenModal
+      title={t(exercise ? 'exercise.editTitle' : 'exercise.newTitle')}
+      onClose={handleClose}
+      {...editorModal.dismissalProps}
+    >
       <RevealedIssueContext value={revealRequest}>
         <ScrollBody>
           <ExerciseFormFields
@@ -73,7 +82,11 @@ export function ExerciseEditorModal({
         <ActionButton label={t('common.save')} isBusy={saveExercise.isPending} onPress={handleSave} />
       </BottomBar>
       {isConfirmingClose && (
-        <DiscardChangesDialog onDiscard={onClose} onCancel={() => setIsConfirmingClose(false)} />
+        <DiscardChangesDialog
+          onDiscard={() => discardDialog.runAfterDismissal(onClose)}
+          onCancel={() => setIsConfirmingClose(false)}
+          {...discardDialog.dismissalProps}
+        />
       )}
     </FullScreenModal>
   );

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useModalDismissal } from '@/hooks/ui/useModalDismissal';
 import { SPACE } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -23,23 +23,15 @@ interface ActionMenuProps {
 }
 
 export function ActionMenu({ title, actions, onClose }: ActionMenuProps) {
-  const [pendingAction, setPendingAction] = useState<MenuAction | null>(null);
+  const { dismissalProps, runAfterDismissal } = useModalDismissal();
 
   function runAction(action: MenuAction) {
     onClose();
     action.onSelect();
   }
 
-  // iOS cannot present a modal or the share sheet until the menu has been dismissed.
-  const selectAction = Platform.OS === 'ios' ? setPendingAction : runAction;
-
   return (
-    <Sheet
-      title={title}
-      isVisible={pendingAction === null}
-      onClose={onClose}
-      onDismiss={() => pendingAction && runAction(pendingAction)}
-    >
+    <Sheet title={title} onClose={onClose} {...dismissalProps}>
       {actions.map((action, index) => (
         <Touchable
           key={index}
@@ -47,7 +39,7 @@ export function ActionMenu({ title, actions, onClose }: ActionMenuProps) {
           haptic="light"
           disabled={action.isDisabled}
           style={styles.row}
-          onPress={() => selectAction(action)}
+          onPress={() => runAfterDismissal(() => runAction(action))}
         >
           <Icon name={action.icon} tone={action.isDestructive ? 'danger' : 'secondary'} />
           <AppText tone={action.isDestructive ? 'danger' : 'main'} style={layout.fill}>

@@ -1,12 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { DismissalProps } from '@/hooks/ui/useModalDismissal';
 import { ActionButton } from './ActionButton';
 import { Dialog } from './Dialog';
 import { layout } from './layoutStyles';
 import { SaveErrorNotice } from './SaveErrorNotice';
 
-interface ConfirmDialogProps extends PropsWithChildren {
+interface ConfirmDialogProps extends PropsWithChildren, DismissalProps {
   title: string;
   message?: string;
   confirmLabel: string;
@@ -28,10 +29,11 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
   children,
+  ...dismissalProps
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   return (
-    <Dialog title={title} message={message} onClose={onCancel}>
+    <Dialog title={title} message={message} onClose={onCancel} {...dismissalProps}>
       {children}
       {hasFailed && <SaveErrorNotice onRetry={onConfirm} />}
       <View style={layout.wrapRow}>

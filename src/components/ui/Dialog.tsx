@@ -5,15 +5,15 @@ import { RADIUS, SPACE } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Overlay, type OverlayProps } from './Overlay';
 
-interface DialogProps extends Pick<OverlayProps, 'title' | 'onClose' | 'children'> {
+interface DialogProps extends OverlayProps {
   message?: string;
 }
 
-export function Dialog({ title, message, onClose, children }: DialogProps) {
+export function Dialog({ title, message, children, ...overlayProps }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay title={title} position="center" onClose={onClose}>
+    <Overlay title={title} position="center" {...overlayProps}>
       <View style={[styles.dialog, { marginBottom: insets.bottom + SPACE.md }]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import type { DismissalProps } from '@/hooks/ui/useModalDismissal';
 import { ConfirmDialog } from './ConfirmDialog';
 
-interface DiscardChangesDialogProps {
+interface DiscardChangesDialogProps extends DismissalProps {
   hasFailed?: boolean;
   onDiscard: () => void;
   onCancel: () => void;
 }
 
-export function DiscardChangesDialog({ hasFailed, onDiscard, onCancel }: DiscardChangesDialogProps) {
+export function DiscardChangesDialog({ onDiscard, ...dialogProps }: DiscardChangesDialogProps) {
   const { t } = useTranslation();
   return (
     <ConfirmDialog
@@ -15,9 +16,8 @@ export function DiscardChangesDialog({ hasFailed, onDiscard, onCancel }: Discard
       message={t('common.discardMessage')}
       confirmLabel={t('common.discard')}
       cancelLabel={t('common.keepEditing')}
-      hasFailed={hasFailed}
       onConfirm={onDiscard}
-      onCancel={onCancel}
+      {...dialogProps}
     />
   );
 }

@@ -3,16 +3,14 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScrollContainerContext } from '@/context/ScrollContainerContext';
 import { useReducedMotion } from '@/context/ReducedMotionContext';
+import type { DismissalProps } from '@/hooks/ui/useModalDismissal';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { SPACE } from '@/theme/metrics';
 
-export interface OverlayProps extends PropsWithChildren {
+export interface OverlayProps extends PropsWithChildren, DismissalProps {
   title: string;
-  isVisible?: boolean;
   /** Called on a backdrop press, system Back or the screen reader's escape gesture. */
   onClose: () => void;
-  /** iOS only: called once the overlay has left the screen after `isVisible` became false. */
-  onDismiss?: () => void;
 }
 
 /** The modal and backdrop behind dialogs and sheets. */
@@ -37,7 +35,13 @@ export function Overlay({
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop} onAccessibilityEscape={onClose}>
+      {/* View flattening would move the content out of this view, and the escape gesture would miss it. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        collapsable={false}
+        style={styles.backdrop}
+        onAccessibilityEscape={onClose}
+      >
         <View style={[styles.content, { justifyContent: position, paddingTop: insets.top + SPACE.md }]}>
           <Pressable accessible={false} tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
           <ScrollContainerContext value={null}>{children}</ScrollContainerContext>
