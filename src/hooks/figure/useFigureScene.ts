@@ -4,6 +4,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { PixelRatio, type LayoutChangeEvent, type LayoutRectangle } from 'react-native';
 import type { Motion } from '@/core/pose/motion';
+import { isAppActive, runWhenAppIsActive } from '@/lib/figure/appState';
 import { createFigureScene, type FigureScene } from '@/lib/figure/figureScene';
 import { startFrameLoop } from '@/lib/frameLoop';
 import { usePalette } from '@/theme/palette';
@@ -11,7 +12,10 @@ import { usePalette } from '@/theme/palette';
 // The GL surface is resized some frames after the layout event, and a resize clears it.
 const REDRAW_AFTER_CHANGE_MS = 300;
 
-/** Draws `motion` while the screen is focused. Errors go to the nearest error boundary. */
+/**
+ * Draws `motion` while the screen is focused. Errors go to the nearest error boundary.
+ * Android destroys the context of a covered screen and creates another on return, which replaces the scene.
+ */
 export function useFigureScene(motion: Motion | null, isPlaying: boolean) {
   const { showBoundary } = useErrorBoundary();
   const isFocused = useIsFocused();
@@ -40,6 +44,7 @@ export function useFigureScene(motion: Motion | null, isPlaying: boolean) {
     let msSinceChange = 0;
     let drawnYawDeg = yawOffsetDeg.current;
     return startFrameLoop((frameMs) => {
+      if (!isAppActive()) return;
       msSinceChange += frameMs;
       if (!isPlaying && drawnYawDeg === yawOffsetDeg.current && msSinceChange > REDRAW_AFTER_CHANGE_MS)
         return;
@@ -53,7 +58,7 @@ export function useFigureScene(motion: Motion | null, isPlaying: boolean) {
     });
   }, [scene, size, colors, motion, isFocused, isPlaying, showBoundary]);
 
-  function handleContextCreate(gl: ExpoWebGLRenderingContext) {
+  function initializeScene(gl: ExpoWebGLRenderingContext) {
     try {
       setScene(createFigureScene(gl, colors));
     } catch (error) {
@@ -67,7 +72,7 @@ export function useFigureScene(motion: Motion | null, isPlaying: boolean) {
 
   return {
     rotateCamera,
-    handleContextCreate,
+    handleContextCreate: (gl: ExpoWebGLRenderingContext) => runWhenAppIsActive(() => initializeScene(gl)),
     handleLayout: (event: LayoutChangeEvent) => setSize(event.nativeEvent.layout),
   };
 }
