@@ -52,7 +52,14 @@ export function PlayerScreen({ circuits, steps, state, onCommand }: PlayerScreen
         style={layout.fill}
       />
       <View style={styles.panel}>
-        <StepCaption step={step} featuredStep={featuredStep} exercise={exercise} isPaused={isPaused} />
+        {/* The key has a step announced even if it reads the same as the previous one. */}
+        <StepCaption
+          key={stepIndex}
+          step={step}
+          featuredStep={featuredStep}
+          exercise={exercise}
+          isPaused={isPaused}
+        />
         <StepCounter
           phase={phase}
           remainingSec={getRemainingSec(state)}
