@@ -9,7 +9,13 @@ export function AppStack() {
   return (
     <Stack
       screenLayout={renderWithErrorBoundary}
-      screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: palette.page } }}
+      screenOptions={{
+        headerShown: false,
+        animation,
+        // From iOS 26 a swipe anywhere goes back by default, which competes with rotating the figure.
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: palette.page },
+      }}
     />
   );
 }
