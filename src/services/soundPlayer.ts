@@ -11,6 +11,12 @@ const SOURCES: Record<SoundName, AudioSource> = {
   finish: require('../../assets/sounds/finish.wav'),
 };
 
+function releasePlayer(player: AudioPlayer): void {
+  // On Android, `release` alone leaves the player in the module's registry.
+  player.remove();
+  player.release();
+}
+
 export function createSoundPlayer(): SoundPlayer {
   const playersByName = new Map<string, AudioPlayer>();
   runBestEffort(() => setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }));
@@ -25,6 +31,6 @@ export function createSoundPlayer(): SoundPlayer {
         await player?.seekTo(0);
         player?.play();
       }),
-    release: () => playersByName.forEach((player) => runBestEffort(() => player.release())),
+    release: () => playersByName.forEach((player) => runBestEffort(() => releasePlayer(player))),
   };
 }
