@@ -1,4 +1,11 @@
-import { LEVELS, ROLES, type Exercise, type ExercisesById, type ExerciseTraits } from '../exercise/exercise';
+import {
+  getExercise,
+  LEVELS,
+  ROLES,
+  type Exercise,
+  type ExercisesById,
+  type ExerciseTraits,
+} from '../exercise/exercise';
 import type { CircuitItem, ProgramContent } from '../program/program';
 import { getLocalized, type Language, type Localized } from '../text/language';
 import type { AiPrompt } from './aiClient';
@@ -86,9 +93,7 @@ function describeCurrentProgram({ content, exercisesById }: ProgramRevision, lan
     stepPerRound,
     note,
   }: CircuitItem) => {
-    const exercise = exercisesById.get(exerciseId);
-    if (!exercise) throw new RangeError(`exercisesById has no entry for exerciseId ${exerciseId}`);
-    const exerciseName = getLocalized(exercise.name, language);
+    const exerciseName = getLocalized(getExercise(exercisesById, exerciseId).name, language);
     return { exerciseName, mode, value, restAfterSec, eachSide, stepPerRound, note };
   };
   return {

@@ -1,5 +1,5 @@
 import type { ExercisesById } from '../exercise/exercise';
-import type { ProgramContent } from '../program/program';
+import { listExerciseIds, type ProgramContent } from '../program/program';
 import {
   findConflict,
   isWithinTolerance,
@@ -28,8 +28,7 @@ export function listWarnings(
     warnings.push({ kind: 'playTime', playTimeSec, differenceSec: playTimeSec - targetSec });
   }
 
-  const items = content.circuits.flatMap((circuit) => circuit.items);
-  for (const exerciseId of new Set(items.map((item) => item.exerciseId))) {
+  for (const exerciseId of listExerciseIds(content.circuits)) {
     const exercise = exercisesById.get(exerciseId);
     if (!exercise?.traits) {
       warnings.push({ kind: 'unchecked', exerciseId });

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { sumBy } from '../collections';
 import { MODES } from '../exercise/exercise';
 import { clampToRange, LIMITS } from '../limits';
 import { collectIssues, type ValidationIssue } from '../validation/issue';
@@ -11,7 +10,7 @@ import {
   reportViolation,
 } from '../validation/rules';
 import { listRoundValues } from './duration';
-import type { Circuit, ProgramContent } from './program';
+import { listItems, type Circuit, type ProgramContent } from './program';
 
 /** Reports, for each item, the first round whose value is outside the limits of its mode. */
 function checkItemValues({ items, rounds }: Circuit, context: z.RefinementCtx) {
@@ -36,7 +35,7 @@ function checkCounts(circuits: Circuit[], context: z.RefinementCtx) {
   if (circuits.length > LIMITS.circuitCount.max) {
     reportViolation(context, { rule: 'circuitCount', ...LIMITS.circuitCount });
   }
-  if (sumBy(circuits, (circuit) => circuit.items.length) > LIMITS.itemCount.max) {
+  if (listItems(circuits).length > LIMITS.itemCount.max) {
     reportViolation(context, { rule: 'itemCount', ...LIMITS.itemCount });
   }
 }

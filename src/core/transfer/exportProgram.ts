@@ -1,8 +1,8 @@
-import type { Exercise, ExercisesById } from '../exercise/exercise';
+import { getExercise, type Exercise, type ExercisesById } from '../exercise/exercise';
 import type { InputError } from '../input/inputError';
 import { exceedsByteLimit, MAX_IMPORT_BYTES, toMegabytes } from '../input/inputLimits';
 import type { AnimationClip } from '../pose/clip';
-import type { Circuit, CircuitItem, ProgramContent } from '../program/program';
+import { listExerciseIds, type Circuit, type CircuitItem, type ProgramContent } from '../program/program';
 import type { Result } from '../result';
 import { countCodePoints, truncateCodePoints } from '../text/codePoints';
 import { getLocalized, type Language } from '../text/language';
@@ -17,12 +17,6 @@ const UNPRINTABLE_CHARACTERS =
 // Reserved in paths or in file URIs.
 const RESERVED_CHARACTERS = /[/\\:*?"<>|%#[\]{}^`]/g;
 const OUTER_DOTS_AND_SPACES = /^[. ]+|[. ]+$/g;
-
-function getExercise(exercisesById: ExercisesById, exerciseId: string): Exercise {
-  const exercise = exercisesById.get(exerciseId);
-  if (!exercise) throw new RangeError(`exerciseId ${exerciseId} is not in exercisesById`);
-  return exercise;
-}
 
 // Optional fields with their default value are set to undefined, which JSON.stringify omits.
 function toFileItem(item: CircuitItem, exerciseName: string) {
@@ -70,8 +64,7 @@ export function exportProgram(
   language: Language,
 ): Result<string, InputError> {
   const circuits = content.circuits.map((circuit) => toFileCircuit(circuit, exercisesById, language));
-  const usedIds = new Set(content.circuits.flatMap(({ items }) => items.map((item) => item.exerciseId)));
-  const exercises = [...usedIds]
+  const exercises = listExerciseIds(content.circuits)
     .map((exerciseId) => getExercise(exercisesById, exerciseId))
     .filter(({ source }) => source === 'user')
     .map((exercise) => toFileExercise(exercise, clipsByExerciseId.get(exercise.id) ?? null, language));
