@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { checkExercises } from '@/core/ai/checkExercises';
 import { indexById } from '@/core/collections';
 import { buildCircuit, buildItem } from '../../support/builders';

@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import * as fc from 'fast-check';
 import { checkProgram } from '@/core/ai/checkProgram';
 import { MINUTES_RANGE, RESTRICTIONS } from '@/core/ai/generatorChoices';

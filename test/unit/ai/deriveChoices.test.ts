@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { deriveChoices } from '@/core/ai/deriveChoices';
 import { buildCircuit, buildItem, buildProgram } from '../../support/builders';
 import { buildCatalogItem, exercisesById } from './helpers';

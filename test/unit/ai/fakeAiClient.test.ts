@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { buildClipPrompt } from '@/core/ai/clipPrompt';
 import { MINUTES_RANGE } from '@/core/ai/generatorChoices';
 import { buildProgramPrompt } from '@/core/ai/programPrompt';

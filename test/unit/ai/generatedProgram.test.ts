@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { listWarnings } from '@/core/ai/programWarnings';
 import { LEVELS } from '@/core/exercise/exercise';
 import { MODEL_REPLIES } from '../../fixtures/ai/modelReplies';

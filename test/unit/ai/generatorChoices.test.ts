@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { DEFAULT_GENERATOR_CHOICES, validateGeneratorChoices } from '@/core/ai/generatorChoices';
 
 function validateWith(overrides) {

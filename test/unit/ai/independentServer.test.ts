@@ -1,5 +1,4 @@
 import { LLMock } from '@copilotkit/aimock';
-import { afterAll, beforeAll, describe, expect, it } from '@jest/globals';
 import { AI_PROVIDERS } from '@/core/ai/aiClient';
 import { describeObject } from '@/core/ai/jsonSchema';
 import { createProviderClient } from '@/lib/ai/providerClient';

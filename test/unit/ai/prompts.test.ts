@@ -1,4 +1,3 @@
-import { describe, expect, it } from '@jest/globals';
 import { z } from 'zod';
 import { buildClipPrompt } from '@/core/ai/clipPrompt';
 import { buildProgramPrompt } from '@/core/ai/programPrompt';

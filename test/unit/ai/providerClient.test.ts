@@ -1,5 +1,4 @@
 import { inspect } from 'node:util';
-import { afterEach, describe, expect, it } from '@jest/globals';
 import { AI_PROVIDERS } from '@/core/ai/aiClient';
 import { describeObject } from '@/core/ai/jsonSchema';
 import { PROVIDER_DETAILS } from '@/core/ai/providers';

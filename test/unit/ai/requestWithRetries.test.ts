@@ -1,5 +1,4 @@
 import { setImmediate } from 'node:timers/promises';
-import { describe, expect, it, jest } from '@jest/globals';
 import { AiError } from '@/core/ai/aiError';
 import { requestWithRetries } from '@/core/ai/requestWithRetries';
 import { createScriptedAiClient, HANG } from '../../stand-ins/fakeAiClient';
