@@ -40,3 +40,15 @@ export function buildExerciseFields(overrides = {}) {
 
 /** User text with characters that are special in HTML, i18next, String.replace and SQL. */
 export const SPECIAL_CHARACTER_TEXT = "Mom's <b>day</b> {{x}} $& 100%_";
+
+/** Two rounds of a 20 s plank and 10 push-ups, with 10 s after each item and 30 s between rounds. */
+export function buildPlankAndPushUpCircuit(overrides = {}) {
+  return buildCircuit({
+    rounds: 2,
+    items: [
+      buildItem({ exerciseId: 'plank' }),
+      buildItem({ exerciseId: 'push-up', mode: 'reps', value: 10 }),
+    ],
+    ...overrides,
+  });
+}

@@ -37,13 +37,21 @@ export function moveCircuit(draft: Draft, circuitKey: number, toIndex: number): 
   draft.circuits.splice(toIndex, 0, circuit);
 }
 
-function insertCircuitsAfter(draft: Draft, circuitKey: number, circuits: Circuit[]): void {
-  const copies = circuits.map((circuit) => createDraftCircuit(draft, circuit));
-  draft.circuits.splice(getCircuitIndex(draft, circuitKey) + 1, 0, ...copies);
+function insertCircuitAfter(draft: Draft, circuitKey: number, circuit: Circuit): void {
+  draft.circuits.splice(getCircuitIndex(draft, circuitKey) + 1, 0, createDraftCircuit(draft, circuit));
 }
 
 export function duplicateCircuit(draft: Draft, circuitKey: number): void {
-  insertCircuitsAfter(draft, circuitKey, [getCircuit(draft, circuitKey)]);
+  insertCircuitAfter(draft, circuitKey, getCircuit(draft, circuitKey));
+}
+
+/** Gives each item its own circuit. The last of them keeps the rest before the next circuit. */
+function splitCircuit(draft: Draft, circuitKey: number): void {
+  const circuit = getCircuit(draft, circuitKey);
+  while (circuit.items.length > 1) {
+    insertCircuitAfter(draft, circuitKey, { ...circuit, items: circuit.items.splice(-1) });
+    circuit.restAfterCircuitSec = null;
+  }
 }
 
 export function applyPreset(draft: Draft, circuitKey: number, presetId: PresetId): void {
@@ -53,12 +61,5 @@ export function applyPreset(draft: Draft, circuitKey: number, presetId: PresetId
   for (const item of circuit.items) updateItem(item, { mode, value, restAfterSec, stepPerRound: 0 });
 
   // Straight sets finish every set of one exercise before the next, so each item needs its own circuit.
-  if (presetId === 'straightSets') {
-    const laterItems = circuit.items.splice(1);
-    insertCircuitsAfter(
-      draft,
-      circuitKey,
-      laterItems.map((item) => ({ ...circuit, items: [item] })),
-    );
-  }
+  if (presetId === 'straightSets') splitCircuit(draft, circuitKey);
 }

@@ -5,8 +5,10 @@ const INITIAL_ROUNDS = 3;
 
 export interface DraftItem extends CircuitItem {
   key: number;
-  /** The value that switching the mode restores. */
+  /** The `value` that switching the mode restores. */
   otherModeValue: number;
+  /** The `stepPerRound` that switching the mode restores. */
+  otherModeStep: number;
 }
 
 export interface DraftCircuit extends Circuit {
@@ -37,7 +39,7 @@ export function createEmptyProgram(restSec: number): ProgramContent {
 /** Copies `item` under a new key, incrementing `draft.nextKey`. */
 export function createDraftItem(draft: Draft, item: CircuitItem): DraftItem {
   const otherModeValue = INITIAL_VALUES[item.mode === 'timed' ? 'reps' : 'timed'];
-  return { otherModeValue, ...item, key: draft.nextKey++ };
+  return { otherModeValue, otherModeStep: 0, ...item, key: draft.nextKey++ };
 }
 
 /** Copies `circuit` and its items under new keys, incrementing `draft.nextKey`. */
@@ -62,14 +64,16 @@ export function createDraft({ name, notes, circuits }: ProgramContent): Draft {
   return draft;
 }
 
+/** Clears the rests that never play and have no field: a single item's, and the one after the last circuit. */
 export function toProgramContent(draft: Draft): ProgramContent {
   return {
     name: draft.name.trim(),
     notes: draft.notes.trim(),
-    circuits: draft.circuits.map(({ key, items, ...circuit }) => ({
+    circuits: draft.circuits.map(({ key, items, ...circuit }, circuitIndex) => ({
       ...circuit,
       name: circuit.name.trim(),
-      items: items.map(({ key, otherModeValue, ...item }) => ({
+      restAfterCircuitSec: circuitIndex === draft.circuits.length - 1 ? null : circuit.restAfterCircuitSec,
+      items: items.map(({ key, otherModeValue, otherModeStep, ...item }) => ({
         ...item,
         restAfterSec: items.length === 1 ? 0 : item.restAfterSec,
         note: item.note.trim(),

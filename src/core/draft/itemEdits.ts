@@ -27,6 +27,7 @@ export function getItem(draft: Draft, { circuitKey, itemIndex }: ItemLocation): 
 export function updateItem(item: DraftItem, changes: ItemChanges): void {
   if (changes.mode && changes.mode !== item.mode) {
     [item.value, item.otherModeValue] = [item.otherModeValue, item.value];
+    [item.stepPerRound, item.otherModeStep] = [item.otherModeStep, item.stepPerRound];
   }
   Object.assign(item, changes);
 }

@@ -22,7 +22,7 @@ function matchesPreset(circuit: Circuit, preset: TimingPreset): boolean {
       (item) =>
         item.mode === preset.mode &&
         item.value === preset.value &&
-        item.restAfterSec === preset.restAfterSec &&
+        (circuit.items.length === 1 || item.restAfterSec === preset.restAfterSec) &&
         item.stepPerRound === 0,
     )
   );
