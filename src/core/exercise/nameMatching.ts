@@ -1,26 +1,14 @@
 import { foldText } from '../text/foldText';
+import { stemWord } from '../text/stemWord';
 import type { Exercise } from './exercise';
 
-const APOSTROPHES = /['‘’´`]/g;
+const APOSTROPHES = /['´`]/g;
 const LATIN_WORD = /[a-z]+/g;
 // Whitespace, underscore, soft hyphen, zero-width space, Unicode dashes, minus sign and hyphen.
 const WORD_SEPARATORS = /[\s_\u00ad\u200b\u2010-\u2015\u2212-]/g;
 
-/** The first matching rule maps a word's singular and plural to the same stem. */
-const STEM_RULES = [
-  { suffix: /(ch|sh|ss|x)es?$/, replacement: '$1' }, // crunches, presses, planche(s)
-  { suffix: /(...(?:on|an|al|or|ar))es?$/, replacement: '$1' }, // flexiones, laterales, airplane(s)
-  { suffix: /(..)[iy]es?$/, replacement: '$1y' }, // flies, flyes, serie(s)
-  { suffix: /([^s])s$/, replacement: '$1' }, // lunges, burpees, sentadillas
-];
-
 type NamedExercise = Pick<Exercise, 'id' | 'name'>;
 type NameEntry = { id: string; name: string };
-
-function stemWord(word: string): string {
-  const rule = STEM_RULES.find(({ suffix }) => suffix.test(word));
-  return rule ? word.replace(rule.suffix, rule.replacement) : word;
-}
 
 /** Returns a key shared by names that differ only in case, accents, hyphens, spacing or plurals. */
 export function toMatchKey(name: string): string {

@@ -1,5 +1,6 @@
 import { foldText } from '../text/foldText';
 import { getLocalized, type Language } from '../text/language';
+import { stemWord } from '../text/stemWord';
 import type { Exercise, MuscleGroup } from './exercise';
 
 export interface ExerciseFilter {
@@ -16,9 +17,15 @@ export interface SearchEntry {
   searchableText: string;
 }
 
-const SEPARATORS = /[ -]/g;
-// Requires three preceding characters, so that a short term such as "abs" keeps its ending.
-const PLURAL_SUFFIX = /(.{3})e?s$/;
+const SEPARATORS = /[ '-]/g;
+// The stem of a shorter term such as "abs" would match unrelated names.
+const MIN_STEMMED_TERM_LENGTH = 4;
+
+/** Returns folded `text` without separators, both as typed and in the singular. */
+function listTermForms(text: string): string[] {
+  const term = text.replace(SEPARATORS, '');
+  return term.length < MIN_STEMMED_TERM_LENGTH ? [term] : [term, stemWord(term)];
+}
 
 /** Returns an entry for each exercise, sorted by name. */
 export function buildSearchIndex(exercises: readonly Exercise[], language: Language): SearchEntry[] {
@@ -38,17 +45,18 @@ export function buildSearchIndex(exercises: readonly Exercise[], language: Langu
 /** Returns the exercises that match every word of the search text. Names that start with it come first. */
 export function searchExercises(index: readonly SearchEntry[], filter: ExerciseFilter): Exercise[] {
   const query = foldText(filter.searchText);
-  const terms = query.split(' ').map((word) => word.replace(SEPARATORS, '').replace(PLURAL_SUFFIX, '$1'));
-  const joinedTerm = query.replace(SEPARATORS, '').replace(PLURAL_SUFFIX, '$1');
+  const queryForms = listTermForms(query);
+  const formsByWord = query.split(' ').map(listTermForms);
 
   const prefixMatches: Exercise[] = [];
   const otherMatches: Exercise[] = [];
   for (const { exercise, sortKey, searchableText } of index) {
     if (filter.source !== 'all' && exercise.source !== filter.source) continue;
     if (filter.muscleGroup !== 'all' && exercise.muscleGroup !== filter.muscleGroup) continue;
-    if (sortKey.startsWith(joinedTerm)) {
+    const includesAnyForm = (forms: string[]) => forms.some((form) => searchableText.includes(form));
+    if (queryForms.some((form) => sortKey.startsWith(form))) {
       prefixMatches.push(exercise);
-    } else if (searchableText.includes(joinedTerm) || terms.every((term) => searchableText.includes(term))) {
+    } else if (includesAnyForm(queryForms) || formsByWord.every(includesAnyForm)) {
       otherMatches.push(exercise);
     }
   }
