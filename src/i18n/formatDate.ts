@@ -11,6 +11,7 @@ export function formatDay(t: TFunction, timestamp: string): string {
 }
 
 export function formatDayAndTime(t: TFunction, timestamp: string): string {
-  const text = t('dates.dayAndTime', { day: formatDay(t, timestamp), date: new Date(timestamp) });
+  // i18next also passes these values to Intl as options, so none may be named like one, as `day` is.
+  const text = t('dates.dayAndTime', { dayName: formatDay(t, timestamp), date: new Date(timestamp) });
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

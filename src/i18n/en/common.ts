@@ -67,5 +67,5 @@ export const dates = {
   yesterday: 'yesterday',
   day: '{{date, datetime(day: numeric; month: short)}}',
   dayWithYear: '{{date, datetime(day: numeric; month: short; year: numeric)}}',
-  dayAndTime: '{{day}}, {{date, datetime(hour: numeric; minute: numeric)}}',
+  dayAndTime: '{{dayName}}, {{date, datetime(hour: numeric; minute: numeric)}}',
 };

@@ -70,5 +70,5 @@ export const dates: typeof en.dates = {
   yesterday: 'ayer',
   day: '{{date, datetime(day: numeric; month: short)}}',
   dayWithYear: '{{date, datetime(day: numeric; month: short; year: numeric)}}',
-  dayAndTime: '{{day}}, {{date, datetime(hour: numeric; minute: numeric)}}',
+  dayAndTime: '{{dayName}}, {{date, datetime(hour: numeric; minute: numeric)}}',
 };
