@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { capitalizeText } from '@/core/text/capitalizeText';
 
 /** Formats the local day of `timestamp` as "today", "yesterday" or a date, with the year if it is not this one. */
 export function formatDay(t: TFunction, timestamp: string): string {
@@ -13,5 +14,5 @@ export function formatDay(t: TFunction, timestamp: string): string {
 export function formatDayAndTime(t: TFunction, timestamp: string): string {
   // i18next also passes these values to Intl as options, so none may be named like one, as `day` is.
   const text = t('dates.dayAndTime', { dayName: formatDay(t, timestamp), date: new Date(timestamp) });
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  return capitalizeText(text);
 }

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { InputError } from '@/core/input/inputError';
+import { capitalizeText } from '@/core/text/capitalizeText';
 import type { Violation } from '@/core/validation/issue';
 
 const LIST_FIELDS = ['circuits', 'items', 'exercises', 'tracks', 'keys'] as const;
@@ -23,5 +24,5 @@ export function formatInputError(t: TFunction, error: InputError): string {
     : t(`input.errors.${error.code}`, { replace: error });
   const location = formatLocation(t, (isViolation ? error.issue.path : error.path) ?? []);
   if (location === '') return message;
-  return `${location.charAt(0).toUpperCase()}${location.slice(1)}: ${message.charAt(0).toLowerCase()}${message.slice(1)}`;
+  return `${capitalizeText(location)}: ${message.charAt(0).toLowerCase()}${message.slice(1)}`;
 }
