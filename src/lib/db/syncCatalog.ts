@@ -21,18 +21,11 @@ export async function syncCatalog(database: Database, catalog: Catalog): Promise
         .insert(exercises)
         .values({ ...exercise, createdAt: now, updatedAt: now })
         .onConflictDoUpdate({ target: exercises.id, set: { ...exercise, updatedAt: now } });
+      const animation = { id: exercise.animationId, stillPose, data: clip };
       await orm
         .insert(animations)
-        .values({
-          id: exercise.animationId,
-          exerciseId: exercise.id,
-          version: 1,
-          origin: 'builtin',
-          createdAt: now,
-          stillPose,
-          data: clip,
-        })
-        .onConflictDoUpdate({ target: animations.id, set: { stillPose, data: clip } });
+        .values({ ...animation, exerciseId: exercise.id, version: 1, origin: 'builtin', createdAt: now })
+        .onConflictDoUpdate({ target: [animations.exerciseId, animations.version], set: animation });
     }
     await orm
       .insert(catalogState)

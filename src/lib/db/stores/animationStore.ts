@@ -51,13 +51,15 @@ export function createAnimationStore(database: Database, createId: () => string)
     /** Stores `draft` as the next version. At the limit, deletes the oldest version that is not in use. */
     keepAnimation: (exerciseId: string, draft: AnimationDraft) =>
       database.write(async (orm) => {
+        const exercise = await orm.select().from(exercises).where(eq(exercises.id, exerciseId)).get();
+        if (exercise?.source !== 'user') throw new Error(`no personal exercise has id ${exerciseId}`);
+
         const versions = await orm
-          .select({ id: animations.id, version: animations.version, currentId: exercises.animationId })
+          .select({ id: animations.id, version: animations.version })
           .from(animations)
-          .innerJoin(exercises, eq(exercises.id, animations.exerciseId))
           .where(eq(animations.exerciseId, exerciseId))
           .orderBy(animations.version);
-        const oldestUnused = versions.find(({ id, currentId }) => id !== currentId);
+        const oldestUnused = versions.find(({ id }) => id !== exercise.animationId);
         if (oldestUnused && versions.length >= MAX_VERSION_COUNT) {
           await orm.delete(animations).where(eq(animations.id, oldestUnused.id));
         }

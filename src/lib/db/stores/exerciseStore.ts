@@ -40,6 +40,22 @@ function matchPersonalExercise(id: string) {
   return and(eq(exercises.id, id), eq(exercises.source, 'user'));
 }
 
+async function selectReferencingProgramNames(orm: Orm, exerciseId: string): Promise<string[]> {
+  const savedPrograms = await orm
+    .selectDistinct({ id: programs.id, name: programs.name })
+    .from(circuitItems)
+    .innerJoin(circuits, eq(circuits.id, circuitItems.circuitId))
+    .innerJoin(programs, eq(programs.id, circuits.programId))
+    .where(eq(circuitItems.exerciseId, exerciseId))
+    .orderBy(programs.foldedName);
+  const namesById = new Map(savedPrograms.map(({ id, name }) => [id, name]));
+  for (const { programId, content } of await orm.select().from(drafts)) {
+    const usesExercise = listItems(content.circuits).some((item) => item.exerciseId === exerciseId);
+    if (usesExercise && !namesById.has(programId)) namesById.set(programId, content.name);
+  }
+  return [...namesById.values()];
+}
+
 export function createExerciseStore(database: Database) {
   return {
     listExercises: () =>
@@ -72,21 +88,7 @@ export function createExerciseStore(database: Database) {
 
     /** Lists the names of the saved programs and drafts that use the exercise. */
     listReferencingProgramNames: (exerciseId: string) =>
-      database.read(async (orm) => {
-        const savedPrograms = await orm
-          .selectDistinct({ id: programs.id, name: programs.name })
-          .from(circuitItems)
-          .innerJoin(circuits, eq(circuits.id, circuitItems.circuitId))
-          .innerJoin(programs, eq(programs.id, circuits.programId))
-          .where(eq(circuitItems.exerciseId, exerciseId))
-          .orderBy(programs.foldedName);
-        const namesById = new Map(savedPrograms.map(({ id, name }) => [id, name]));
-        for (const { programId, content } of await orm.select().from(drafts)) {
-          const usesExercise = listItems(content.circuits).some((item) => item.exerciseId === exerciseId);
-          if (usesExercise && !namesById.has(programId)) namesById.set(programId, content.name);
-        }
-        return [...namesById.values()];
-      }),
+      database.read((orm) => selectReferencingProgramNames(orm, exerciseId)),
 
     /** Creates or updates a personal exercise. Built-in rows are never changed. */
     saveExercise: (id: string, fields: ExerciseFields) =>
@@ -103,9 +105,11 @@ export function createExerciseStore(database: Database) {
           });
       }),
 
-    /** Rejects with a foreign key error if a saved program uses the exercise. */
+    /** Rejects if a saved program or a draft uses the exercise. */
     deleteExercise: (id: string) =>
       database.write(async (orm) => {
+        const programNames = await selectReferencingProgramNames(orm, id);
+        if (programNames.length > 0) throw new Error(`a program or draft references exercise ${id}`);
         await orm.delete(exercises).where(matchPersonalExercise(id));
       }),
   };
