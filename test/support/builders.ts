@@ -52,3 +52,35 @@ export function buildPlankAndPushUpCircuit(overrides = {}) {
     ...overrides,
   });
 }
+
+export function buildSessionLog(overrides = {}) {
+  return {
+    id: 'log-1',
+    programId: 'program-1',
+    startedAt: '2027-01-04T08:00:00.000Z',
+    endedAt: '2027-01-04T08:10:00.000Z',
+    completedCount: 3,
+    skippedCount: 1,
+    status: 'finished',
+    ...overrides,
+  };
+}
+
+export function buildTrack(joint = 'hips', times = [0, 1], rot = [10, 0, 0]) {
+  return { joint, keys: times.map((t) => ({ t, rot })) };
+}
+
+export function buildClip(overrides = {}) {
+  return {
+    skeleton: 'humanoid-v1',
+    fps: 30,
+    durationSec: 2,
+    loop: true,
+    tracks: [buildTrack()],
+    ...overrides,
+  };
+}
+
+export function buildAnimationDraft(overrides = {}) {
+  return { data: buildClip(), origin: 'ai', feedback: null, ...overrides };
+}

@@ -4,12 +4,14 @@ import { JOINTS } from '@/core/pose/clip';
 import { createFileName, exportProgram } from '@/core/transfer/exportProgram';
 import {
   buildCircuit,
+  buildClip,
   buildExerciseFields,
   buildItem,
   buildProgram,
+  buildTrack,
   SPECIAL_CHARACTER_TEXT,
 } from '../../support/builders';
-import { buildClip, buildPersonalExercise, buildTrack, BUILT_INS } from './support';
+import { buildPersonalExercise, BUILT_INS } from './support';
 
 function buildProgramUsing(exerciseIds) {
   return buildProgram({

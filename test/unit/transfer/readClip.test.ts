@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { JOINTS } from '@/core/pose/clip';
 import { readClip } from '@/core/transfer/readClip';
-import { buildClip, buildTrack, PROGRAM_TEXT } from './support';
+import { buildClip, buildTrack } from '../../support/builders';
+import { PROGRAM_TEXT } from './support';
 
 function readClipWith(overrides) {
   return readClip(JSON.stringify(buildClip(overrides)));

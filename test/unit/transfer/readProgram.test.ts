@@ -1,11 +1,16 @@
-import { buildCircuit, buildExerciseFields, buildItem, buildProgram } from '../../support/builders';
 import {
+  buildCircuit,
   buildClip,
+  buildExerciseFields,
+  buildItem,
+  buildProgram,
+  buildTrack,
+} from '../../support/builders';
+import {
   buildFile,
   buildFileCircuit,
   buildFileItem,
   buildPersonalExercise,
-  buildTrack,
   BUILT_INS,
   importFile,
   importText,

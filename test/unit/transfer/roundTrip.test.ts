@@ -8,12 +8,13 @@ import { input } from '@/i18n/en/input';
 import { createProgramArbitrary } from '../../support/arbitraries';
 import {
   buildCircuit,
+  buildClip,
   buildExerciseFields,
   buildItem,
   buildProgram,
   SPECIAL_CHARACTER_TEXT,
 } from '../../support/builders';
-import { buildClip, BUILT_INS, importText } from './support';
+import { BUILT_INS, importText } from './support';
 
 function createExerciseArbitrary(id) {
   const text = fc.string({ unit: 'grapheme' });

@@ -20,21 +20,6 @@ export const BUILT_INS = [
   buildBuiltIn('squat', 'Squat', 'Sentadilla'),
 ];
 
-export function buildTrack(joint = 'hips', times = [0, 1], rot = [10, 0, 0]) {
-  return { joint, keys: times.map((t) => ({ t, rot })) };
-}
-
-export function buildClip(overrides = {}) {
-  return {
-    skeleton: 'humanoid-v1',
-    fps: 30,
-    durationSec: 2,
-    loop: true,
-    tracks: [buildTrack()],
-    ...overrides,
-  };
-}
-
 export function buildFileItem(overrides = {}) {
   return { exerciseName: 'Plank', mode: 'timed', value: 20, restAfterSec: 10, ...overrides };
 }
