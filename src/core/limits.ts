@@ -27,6 +27,10 @@ export function isInRange(value: number, { min, max }: Range): boolean {
   return value >= min && value <= max;
 }
 
-export function clampToRange(value: number, { min, max }: Range): number {
+export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
+}
+
+export function clampToRange(value: number, { min, max }: Range): number {
+  return clamp(value, min, max);
 }

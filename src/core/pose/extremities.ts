@@ -1,6 +1,7 @@
+import { clamp } from '../limits';
 import { transformPoint, type Body, type Transform } from './kinematics';
 import { convertEulerAngles, lerpQuaternions, multiplyQuaternions, rotateVector } from './quaternion';
-import { clamp, inverseLerp, lerp, RADIANS_PER_DEGREE } from './scalar';
+import { inverseLerp, lerp, RADIANS_PER_DEGREE } from './scalar';
 import { BALL_OFFSET, SIDE_SIGNS, TOE_LENGTH_CM, WRIST_OFFSET, type Side } from './skeleton';
 import {
   addScaledVector,

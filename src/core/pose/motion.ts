@@ -1,11 +1,12 @@
 import { getElementAt } from '../collections';
+import { clamp } from '../limits';
 import { computeBounds, type Bounds } from './bounds';
 import { selectStartYaw } from './camera';
 import type { AnimationClip } from './clip';
 import { computeCenterOfMassHeight, computeLift, findJump, type Jump } from './height';
 import { computeBody, type Body, type Sphere } from './kinematics';
 import { createPoseSampler, type PoseSampler } from './sampling';
-import { clamp, wrapToPeriod } from './scalar';
+import { wrapToPeriod } from './scalar';
 import { computeSettleTilts } from './settle';
 import { computeTravel, type BodySample } from './travel';
 import { addVectors, createVector, lerpVectors, ZERO_VECTOR, type Vector } from './vector';

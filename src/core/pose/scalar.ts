@@ -1,8 +1,6 @@
-export const RADIANS_PER_DEGREE = Math.PI / 180;
+import { clamp } from '../limits';
 
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function lerp(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;

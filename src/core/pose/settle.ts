@@ -1,7 +1,8 @@
 import { getElementAt } from '../collections';
+import { clamp } from '../limits';
 import { computeCenterOfMass, findLowestSphere, type Body, type Sphere } from './kinematics';
 import { convertRotationVector, rotateVector } from './quaternion';
-import { clamp, inverseLerp, RADIANS_PER_DEGREE, wrapToPeriod } from './scalar';
+import { inverseLerp, RADIANS_PER_DEGREE, wrapToPeriod } from './scalar';
 import {
   addVectors,
   computeDotProduct,

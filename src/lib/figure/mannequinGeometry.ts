@@ -1,7 +1,8 @@
 import { BufferAttribute, BufferGeometry } from 'three';
+import { clamp } from '@/core/limits';
 import { computeBody } from '@/core/pose/kinematics';
 import { rotateVector } from '@/core/pose/quaternion';
-import { clamp, inverseLerp } from '@/core/pose/scalar';
+import { inverseLerp } from '@/core/pose/scalar';
 import { addVectors, createVector, ZERO_VECTOR } from '@/core/pose/vector';
 import { loftProfile } from './loft';
 import { MANNEQUIN_PARTS, TONES, type MannequinPart } from './mannequinParts';
