@@ -46,8 +46,8 @@ export function useFigureScene(motion: Motion | null, isPlaying: boolean) {
     return startFrameLoop((frameMs) => {
       if (!isAppActive()) return;
       msSinceChange += frameMs;
-      if (!isPlaying && drawnYawDeg === yawOffsetDeg.current && msSinceChange > REDRAW_AFTER_CHANGE_MS)
-        return;
+      const isStill = !isPlaying && drawnYawDeg === yawOffsetDeg.current;
+      if (isStill && msSinceChange > REDRAW_AFTER_CHANGE_MS && !scene.isContextLost()) return;
       if (isPlaying) timeSec.current += frameMs / 1000;
       drawnYawDeg = yawOffsetDeg.current;
       try {

@@ -27,6 +27,7 @@ export interface FigureScene {
    * Throws if the context is lost or a shader failed to link.
    */
   renderFrame(timeSec: number, yawOffsetDeg: number): void;
+  isContextLost(): boolean;
   dispose(): void;
 }
 
@@ -106,6 +107,7 @@ export function createFigureScene(gl: ExpoWebGLRenderingContext, colors: FigureC
     setColors: (nextColors) => updatePalette(palette, nextColors),
     setSize,
     renderFrame,
+    isContextLost: () => gl.isContextLost(),
     dispose,
   };
 }
