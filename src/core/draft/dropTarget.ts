@@ -14,19 +14,23 @@ interface DropTarget {
   edit: DraftEdit | null;
 }
 
+/** Targets the nearer end of the hovered circuit, which is the one more likely to be on screen. */
 function findCircuitTarget(rows: readonly EditorRow[], dragged: EditorRow, pointer: RowEdge): DropTarget {
-  const toIndex = getElementAt(rows, pointer.rowIndex).circuitIndex;
-  const isInTargetCard = (row: EditorRow) => row.circuitIndex === toIndex && row.type !== 'gap';
-  return {
-    indicator:
-      toIndex > dragged.circuitIndex
-        ? { rowIndex: rows.findLastIndex(isInTargetCard), edge: 'bottom' }
-        : { rowIndex: rows.findIndex(isInTargetCard), edge: 'top' },
-    edit:
-      toIndex === dragged.circuitIndex
-        ? null
-        : { type: 'moveCircuit', circuitKey: dragged.circuit.key, toIndex },
-  };
+  const hoveredIndex = getElementAt(rows, pointer.rowIndex).circuitIndex;
+  const isInHoveredCard = (row: EditorRow) => row.circuitIndex === hoveredIndex && row.type !== 'gap';
+  const firstRowIndex = rows.findIndex(isInHoveredCard);
+  const lastRowIndex = rows.findLastIndex(isInHoveredCard);
+  const middleRowIndex = (firstRowIndex + lastRowIndex) / 2;
+  const isAfter =
+    pointer.rowIndex === middleRowIndex ? pointer.edge === 'bottom' : pointer.rowIndex > middleRowIndex;
+
+  const indicator: RowEdge = isAfter
+    ? { rowIndex: lastRowIndex, edge: 'bottom' }
+    : { rowIndex: firstRowIndex, edge: 'top' };
+  const insertionIndex = hoveredIndex + (isAfter ? 1 : 0);
+  const toIndex = insertionIndex > dragged.circuitIndex ? insertionIndex - 1 : insertionIndex;
+  if (toIndex === dragged.circuitIndex) return { indicator, edit: null };
+  return { indicator, edit: { type: 'moveCircuit', circuitKey: dragged.circuit.key, toIndex } };
 }
 
 /** Returns the index among the hovered circuit's items at which an item would be inserted. */
