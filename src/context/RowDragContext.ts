@@ -1,7 +1,7 @@
 import { createRequiredContext } from './createRequiredContext';
 
 export interface RowDragActions {
-  startDrag(rowKey: string, windowY: number): void;
+  startDrag(rowKey: string, handleCenterWindowY: number): void;
   moveDrag(windowY: number): void;
   endDrag(isDropped: boolean): void;
 }

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { useExercisesById } from '@/context/ExercisesContext';
 import type { EditorRow } from '@/core/draft/editorRows';
 import { getExercise } from '@/core/exercise/exercise';
-import { DRAGGED_ROW_HEIGHT } from '@/hooks/editor/useRowDrag';
+import { DRAGGED_ROW_HEIGHT, DROP_INDICATOR_HEIGHT } from '@/hooks/editor/useRowDrag';
 import { useLocalize } from '@/hooks/ui/useLanguage';
 import { formatCircuitName } from '@/i18n/formatProgram';
 import { createStyleHook } from '@/theme/createStyleHook';
@@ -48,10 +48,10 @@ const useStyles = createStyleHook((palette) => ({
   layer: { overflow: 'hidden' },
   indicator: {
     position: 'absolute',
-    top: -2,
+    top: -DROP_INDICATOR_HEIGHT / 2,
     left: SPACE.sm,
     right: SPACE.sm,
-    height: 4,
+    height: DROP_INDICATOR_HEIGHT,
     borderRadius: RADIUS.pill,
     backgroundColor: palette.text.accent,
   },

@@ -31,6 +31,11 @@ interface EditorListProps extends EditorViewProps {
   issues: ValidationIssue[];
 }
 
+function isPartOfDrag(row: EditorRow, draggedRow: EditorRow | null): boolean {
+  if (draggedRow?.type === 'header') return row.circuit.key === draggedRow.circuit.key && row.type !== 'gap';
+  return row.key === draggedRow?.key;
+}
+
 export function EditorList({ ref, draft, issues, ...viewProps }: EditorListProps) {
   const { t } = useTranslation();
   const { dispatchEdit } = useEditorActions();
@@ -45,6 +50,7 @@ export function EditorList({ ref, draft, issues, ...viewProps }: EditorListProps
   const { viewportRef, scrollContainer, handleViewportLayout, scrollToRow } = useEditorScrolling(
     listRef,
     openPanel,
+    draft.circuits,
   );
   const [revealRequest, revealIssue] = useRevealRequest();
 
@@ -83,7 +89,11 @@ export function EditorList({ ref, draft, issues, ...viewProps }: EditorListProps
               <FlashList
                 ref={listRef}
                 data={rows}
-                renderItem={({ item: row }) => <EditorRowView row={row} {...viewProps} />}
+                renderItem={({ item: row }) => (
+                  <View style={isPartOfDrag(row, draggedRow) && styles.dragged} collapsable={false}>
+                    <EditorRowView row={row} {...viewProps} />
+                  </View>
+                )}
                 keyExtractor={(row) => row.key}
                 getItemType={(row) => row.type}
                 ListHeaderComponent={header}
@@ -103,5 +113,6 @@ export function EditorList({ ref, draft, issues, ...viewProps }: EditorListProps
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.md },
+  dragged: { opacity: 0.35 },
   addCircuit: { marginVertical: SPACE.md },
 });

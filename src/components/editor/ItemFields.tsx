@@ -34,10 +34,16 @@ export function ItemFields({
   issues,
 }: ItemFieldsProps) {
   const { t } = useTranslation();
-  const { dispatchEdit, showOverlay } = useEditorActions();
+  const { dispatchEdit, showOverlay, togglePanel } = useEditorActions();
   const location = { circuitKey, itemIndex };
   const updateItem = (changes: ItemChanges, isTyping?: boolean) =>
     dispatchEdit({ type: 'updateItem', location, changes }, isTyping);
+
+  function handleDuplicate() {
+    dispatchEdit({ type: 'duplicateItem', location });
+    // The open fields would push the copy off the screen.
+    togglePanel({ type: 'item', key: item.key });
+  }
 
   return (
     <View style={editorStyles.fields}>
@@ -89,7 +95,7 @@ export function ItemFields({
           variant="text"
           icon="copy-outline"
           label={t('common.duplicate')}
-          onPress={() => dispatchEdit({ type: 'duplicateItem', location })}
+          onPress={handleDuplicate}
         />
         <ActionButton
           variant="text"

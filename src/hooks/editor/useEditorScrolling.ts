@@ -1,7 +1,8 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, type RefObject } from 'react';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { EditorPanel } from '@/context/EditorContext';
 import { useReducedMotion } from '@/context/ReducedMotionContext';
+import type { DraftCircuit } from '@/core/draft/draft';
 import { getRowKey, type EditorRow } from '@/core/draft/editorRows';
 import { getEdgeY } from '@/lib/listGeometry';
 import { useScrollIntoView } from '../ui/useScrollIntoView';
@@ -10,10 +11,19 @@ function findRowIndex(list: FlashListRef<EditorRow>, rowKey: string | null): num
   return list.props.data?.findIndex((row) => row.key === rowKey) ?? -1;
 }
 
-/** Keeps the editor's open panel and focused field in view. */
+/** Returns the circuit that was inserted, unless the change was anything other than one insertion. */
+function findAddedCircuit(previous: readonly DraftCircuit[], current: readonly DraftCircuit[]) {
+  if (current.length !== previous.length + 1) return undefined;
+  const previousKeys = new Set(previous.map(({ key }) => key));
+  const added = current.filter(({ key }) => !previousKeys.has(key));
+  return added.length === 1 ? added[0] : undefined;
+}
+
+/** Keeps the editor's open panel, focused field and newly added circuit in view. */
 export function useEditorScrolling(
   listRef: RefObject<FlashListRef<EditorRow> | null>,
   openPanel: EditorPanel | null,
+  circuits: readonly DraftCircuit[],
 ) {
   const animated = !useReducedMotion();
   const scrollBy = useCallback(
@@ -41,6 +51,15 @@ export function useEditorScrolling(
     });
     return () => cancelAnimationFrame(requestId);
   }, [openPanel, listRef, scrollBy, animated]);
+
+  const previousCircuits = useRef(circuits);
+  useEffect(() => {
+    const addedCircuit = findAddedCircuit(previousCircuits.current, circuits);
+    previousCircuits.current = circuits;
+    const list = listRef.current;
+    if (!list || !addedCircuit) return;
+    void list.scrollToIndex({ index: findRowIndex(list, getRowKey('header', addedCircuit.key)), animated });
+  }, [circuits, listRef, animated]);
 
   /** Scrolls to the row, after the render that is pending. A null `rowKey` scrolls to the top. */
   async function scrollToRow(rowKey: string | null) {

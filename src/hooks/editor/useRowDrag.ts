@@ -7,17 +7,24 @@ import type { RowDragActions } from '@/context/RowDragContext';
 import { useServices } from '@/context/ServicesContext';
 import { findDropTarget } from '@/core/draft/dropTarget';
 import type { EditorRow } from '@/core/draft/editorRows';
+import { clampToRange } from '@/core/limits';
 import { startFrameLoop } from '@/lib/frameLoop';
 import { findRowEdgeAt, getAutoScrollVelocity, getEdgeY } from '@/lib/listGeometry';
 
 /** The height of a collapsed row, whose handle is vertically centered. */
 export const DRAGGED_ROW_HEIGHT = 60;
+export const DROP_INDICATOR_HEIGHT = 4;
 
 type EditorListRef = FlashListRef<EditorRow>;
 
 function findTargetAt(list: EditorListRef, draggedRow: EditorRow, viewportY: number) {
   const rows = list.props.data ?? [];
   return findDropTarget(rows, draggedRow, findRowEdgeAt(list, rows.length, viewportY));
+}
+
+/** Returns the center nearest to `centerY` at which a view of `height` is fully in the list's viewport. */
+function clampToViewport(list: EditorListRef, centerY: number, height: number): number {
+  return clampToRange(centerY, { min: height / 2, max: list.getWindowSize().height - height / 2 });
 }
 
 /**
@@ -34,14 +41,14 @@ export function useRowDrag(listRef: RefObject<EditorListRef | null>) {
 
   const dragActions = useMemo<RowDragActions>(
     () => ({
-      startDrag(rowKey, windowY) {
+      startDrag(rowKey, handleCenterWindowY) {
         const list = listRef.current;
         const rows = list?.props.data ?? [];
         const row = rows.find(({ key }) => key === rowKey);
         if (!list || !row) return;
         const top = getEdgeY(list, { rowIndex: rows.indexOf(row), edge: 'top' });
         const handleY = top + DRAGGED_ROW_HEIGHT / 2;
-        drag.current = { row, viewportTop: windowY - handleY, pointerY: handleY };
+        drag.current = { row, viewportTop: handleCenterWindowY - handleY, pointerY: handleY };
         previewY.set(handleY);
         indicatorY.set(top);
         Keyboard.dismiss();
@@ -49,9 +56,9 @@ export function useRowDrag(listRef: RefObject<EditorListRef | null>) {
         setDraggedRow(row);
       },
       moveDrag(windowY) {
-        if (!drag.current) return;
+        if (!listRef.current || !drag.current) return;
         drag.current.pointerY = windowY - drag.current.viewportTop;
-        previewY.set(drag.current.pointerY);
+        previewY.set(clampToViewport(listRef.current, drag.current.pointerY, DRAGGED_ROW_HEIGHT));
       },
       endDrag(isDropped) {
         if (isDropped && listRef.current && drag.current) {
@@ -73,9 +80,10 @@ export function useRowDrag(listRef: RefObject<EditorListRef | null>) {
       const distance = frameMs * getAutoScrollVelocity(drag.current.pointerY, list.getWindowSize().height);
       if (distance !== 0)
         list.scrollToOffset({ offset: list.getAbsoluteLastScrollOffset() + distance, animated: false });
-      indicatorY.set(getEdgeY(list, findTargetAt(list, draggedRow, drag.current.pointerY).indicator));
+      const { indicator } = findTargetAt(list, draggedRow, drag.current.pointerY);
+      indicatorY.set(clampToViewport(list, getEdgeY(list, indicator), DROP_INDICATOR_HEIGHT));
     });
-  }, [draggedRow, listRef, previewY, indicatorY]);
+  }, [draggedRow, listRef, indicatorY]);
 
   return { draggedRow, dragActions, previewY, indicatorY };
 }
