@@ -30,8 +30,9 @@ test.each([
   ['a', 'top', 'footer 1', 'bc|dea|', 'bottom of e'],
   ['e', 'bottom', 'gap 0', 'abce|d|', 'bottom of c'],
   ['a', 'bottom', 'footer 2', 'bc|de|a', 'bottom of header 2'],
-  ['header 0', 'top', 'd', 'de|abc|', 'bottom of footer 1'],
-  ['header 2', 'bottom', 'b', '|abc|de', 'top of header 0'],
+  ['header 0', 'top', 'e', 'de|abc|', 'bottom of footer 1'],
+  ['header 2', 'top', 'b', '|abc|de', 'top of header 0'],
+  ['header 2', 'bottom', 'b', 'abc||de', 'bottom of footer 0'],
 ])('dropping %s on the %s of %s gives %s', (draggedName, edge, hoveredName, outline, indicator) => {
   expect(dropRow(draggedName, edge, hoveredName)).toEqual({ outline, indicator });
 });
@@ -43,6 +44,8 @@ test.each([
   ['b', 'top', 'c'],
   ['c', 'top', 'footer 0'],
   ['header 1', 'bottom', 'e'],
+  ['header 1', 'top', 'gap 0'],
+  ['header 0', 'top', 'd'],
 ])('dropping %s on the %s of %s makes no edit', (draggedName, edge, hoveredName) => {
   expect(dropRow(draggedName, edge, hoveredName).outline).toBeNull();
 });
