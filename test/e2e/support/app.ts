@@ -35,3 +35,11 @@ export async function importProgram(page, programFile) {
   await page.getByTestId('import.submit').tap();
   await expect(getControl(page, 'Start')).toBeVisible();
 }
+
+/** Presses the browser's Back button. `page.goBack` would wait for a navigation that the app may cancel. */
+export async function pressSystemBack(page) {
+  const session = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await session.detach();
+}
