@@ -1,7 +1,7 @@
 import { applyEdit, type DraftEdit } from './applyEdit';
 import type { Draft } from './draft';
 
-export interface DraftHistory {
+interface DraftHistory {
   past: Draft[];
   present: Draft;
   future: Draft[];

@@ -9,7 +9,7 @@ export interface ExerciseFilter {
   muscleGroup: MuscleGroup | 'all';
 }
 
-export interface SearchEntry {
+interface SearchEntry {
   exercise: Exercise;
   /** The name in the interface language, folded and without separators. */
   sortKey: string;

@@ -6,7 +6,7 @@ import type { Orm } from '../database';
 import { createTimestamp, insertRows } from '../rows';
 import { circuitItems, circuits, programs } from '../schema';
 
-export interface ProgramWrite {
+interface ProgramWrite {
   id: string;
   /** Ignored when the program already exists. */
   origin: ProgramOrigin;

@@ -11,7 +11,7 @@ import { insertNewExercises } from './exerciseStore';
 import { selectProgram, upsertProgram } from './programRows';
 import { selectProgramSummaries } from './programSummaries';
 
-export interface NewProgram {
+interface NewProgram {
   origin: ProgramOrigin;
   content: ProgramContent;
   newExercises: NewExercise[];
