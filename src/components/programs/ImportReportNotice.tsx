@@ -9,8 +9,19 @@ export function ImportReportNotice({ programId }: { programId: string }) {
   const [report] = useImportReport();
   if (report?.programId !== programId) return null;
 
-  const addedNames = report.newExercises.map(({ fields }) => localize(fields.name));
-  const added = addedNames.length > 0 ? [t('transfer.exercisesAdded', { names: addedNames.join(', ') })] : [];
-  const renamed = report.renamedExercises.map(({ from, to }) => t('transfer.exerciseRenamed', { from, to }));
-  return <Notice tone="success" message={t('transfer.imported')} details={[...added, ...renamed]} />;
+  const { newExercises, renamedExercises } = report;
+  const renamedNames = new Set(renamedExercises.map(({ to }) => to));
+  const renamed = renamedExercises.map(({ from, to }) => t('transfer.exerciseRenamed', { from, to }));
+  const added = newExercises
+    .map(({ fields }) => localize(fields.name))
+    .filter((name) => !renamedNames.has(name))
+    .map((name) => t('transfer.exerciseAdded', { name }));
+  return (
+    <Notice
+      testID="import.report"
+      tone="success"
+      message={t('transfer.imported')}
+      details={[...renamed, ...added]}
+    />
+  );
 }

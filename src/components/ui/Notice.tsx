@@ -1,12 +1,16 @@
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { usePalette } from '@/theme/palette';
+import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layoutStyles';
+
+const MAX_COLLAPSED_DETAILS = 5;
 
 const ICONS = {
   accent: 'information-circle-outline',
@@ -23,8 +27,12 @@ interface NoticeProps extends PropsWithChildren {
 }
 
 export function Notice({ tone, message, details = [], testID, children }: NoticeProps) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsible = details.length > MAX_COLLAPSED_DETAILS;
+  const visibleDetails = isExpanded ? details : details.slice(0, MAX_COLLAPSED_DETAILS);
   useAnnouncement(message);
 
   return (
@@ -34,12 +42,25 @@ export function Notice({ tone, message, details = [], testID, children }: Notice
         <AppText role={tone === 'danger' ? 'alert' : 'status'} variant="labelStrong">
           {message}
         </AppText>
-        {details.map((detail, index) => (
+        {visibleDetails.map((detail, index) => (
           <AppText key={index} variant="label" tone="secondary">
             {detail}
           </AppText>
         ))}
-        {children && <View style={layout.wrapRow}>{children}</View>}
+        {(isCollapsible || children) && (
+          <View style={layout.wrapRow}>
+            {isCollapsible && (
+              <ActionButton
+                variant="text"
+                icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+                label={isExpanded ? t('common.showFewer') : t('common.showAll', { total: details.length })}
+                aria-expanded={isExpanded}
+                onPress={() => setIsExpanded(!isExpanded)}
+              />
+            )}
+            {children}
+          </View>
+        )}
       </View>
     </View>
   );

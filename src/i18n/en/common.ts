@@ -10,6 +10,8 @@ export const common = {
   discard: 'Discard',
   retry: 'Retry',
   name: 'Name',
+  showAll: 'Show all {{total, number}}',
+  showFewer: 'Show fewer',
   loading: 'Loading',
   clearSearch: 'Clear search',
   increase: 'Increase: {{label}}',

@@ -74,6 +74,6 @@ export const transfer = {
   programText: 'Program text',
   programTextPlaceholder: 'Or paste it here',
   imported: 'Program imported',
-  exercisesAdded: 'Added to your exercises: {{names}}',
+  exerciseAdded: '“{{name}}” was added to your exercises.',
   exerciseRenamed: '“{{from}}” already existed, so the new one is “{{to}}”.',
 };

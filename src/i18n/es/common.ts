@@ -12,6 +12,8 @@ export const common: typeof en.common = {
   discard: 'Descartar',
   retry: 'Reintentar',
   name: 'Nombre',
+  showAll: 'Ver todo ({{total, number}})',
+  showFewer: 'Ver menos',
   loading: 'Cargando',
   clearSearch: 'Borrar búsqueda',
   increase: 'Aumentar: {{label}}',

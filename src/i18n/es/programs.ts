@@ -76,6 +76,6 @@ export const transfer: typeof en.transfer = {
   programText: 'Texto del programa',
   programTextPlaceholder: 'O pégalo aquí',
   imported: 'Programa importado',
-  exercisesAdded: 'Nuevo en tus ejercicios: {{names}}',
+  exerciseAdded: '«{{name}}» se añadió a tus ejercicios.',
   exerciseRenamed: '«{{from}}» ya existía, así que el nuevo se llama «{{to}}».',
 };
