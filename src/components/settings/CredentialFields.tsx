@@ -66,7 +66,8 @@ export function CredentialFields({
       {access.status !== 'noKey' && (
         <KeyActions
           key={editCount}
-          credentials={access.credentials}
+          // The typed values, because the stored ones trail them by a write.
+          credentials={{ provider, apiKey, model: model.trim() || defaultModel }}
           isOffline={access.status === 'offline'}
           onRemoveKey={() => changeKey('')}
         />
