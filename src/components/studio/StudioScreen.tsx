@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Exercise } from '@/core/exercise/exercise';
@@ -7,10 +7,12 @@ import { useLocalize } from '@/hooks/ui/useLanguage';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { ExchangeStatus } from '../ai/ExchangeStatus';
 import { FigureViewer } from '../figure/FigureViewer';
+import { ExerciseEditorModal } from '../library/ExerciseEditorModal';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { BottomBar } from '../ui/BottomBar';
 import { DiscardChangesDialog } from '../ui/DiscardChangesDialog';
+import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layoutStyles';
 import { Notice } from '../ui/Notice';
 import { SaveErrorNotice } from '../ui/SaveErrorNotice';
@@ -26,11 +28,18 @@ export function StudioScreen({ exercise }: { exercise: Exercise }) {
   const scrollRef = useRef<ScrollBodyHandle>(null);
   const studio = useAnimationStudio(exercise, () => scrollRef.current?.scrollToTop());
   const { draft, shownDraft, exchange, keepAnimation } = studio;
+  const [isEditing, setIsEditing] = useState(false);
   const leaveGuard = useLeaveGuard(draft !== null);
 
   return (
     <Screen>
-      <StackHeader title={t('studio.title')} />
+      <StackHeader title={t('studio.title')}>
+        <IconButton
+          icon="create-outline"
+          label={t('exercise.editTitle')}
+          onPress={() => setIsEditing(true)}
+        />
+      </StackHeader>
       <ScrollBody ref={scrollRef}>
         <FigureViewer testID="studio.figure" exercise={exercise} animation={shownDraft} />
         {shownDraft?.adjustments.map((adjustment) => (
@@ -71,6 +80,7 @@ export function StudioScreen({ exercise }: { exercise: Exercise }) {
           )}
         </BottomBar>
       )}
+      {isEditing && <ExerciseEditorModal exercise={exercise} onClose={() => setIsEditing(false)} />}
       {leaveGuard.isConfirming && (
         <DiscardChangesDialog onDiscard={leaveGuard.confirmLeave} onCancel={leaveGuard.cancelLeave} />
       )}
