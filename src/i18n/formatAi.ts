@@ -57,6 +57,11 @@ export function formatProgramChange(
   });
 }
 
+/** `minutes` is fractional when it is the play time of a saved program. */
+export function formatTargetTime(t: TFunction, minutes: number): string {
+  return Number.isInteger(minutes) ? t('units.minutes', { count: minutes }) : formatClock(minutes * 60);
+}
+
 export function formatProgramWarning(
   t: TFunction,
   warning: ProgramWarning,
@@ -68,7 +73,7 @@ export function formatProgramWarning(
       return t(warning.differenceSec > 0 ? 'generator.warnings.tooLong' : 'generator.warnings.tooShort', {
         playTime: formatClock(warning.playTimeSec),
         difference: formatClock(Math.abs(warning.differenceSec)),
-        minutes,
+        target: formatTargetTime(t, minutes),
       });
     case 'conflict':
       return t('generator.warnings.conflict', {

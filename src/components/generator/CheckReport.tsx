@@ -3,7 +3,7 @@ import { getShownContent, type ProgramPreview } from '@/core/ai/programPreview';
 import { listWarnings } from '@/core/ai/programWarnings';
 import { getExercise, type ExercisesById } from '@/core/exercise/exercise';
 import { useLocalize } from '@/hooks/ui/useLanguage';
-import { formatProgramChange, formatProgramWarning } from '@/i18n/formatAi';
+import { formatProgramChange, formatProgramWarning, formatTargetTime } from '@/i18n/formatAi';
 import { joinCaption } from '@/i18n/formatProgram';
 import { ActionButton } from '../ui/ActionButton';
 import { Notice } from '../ui/Notice';
@@ -23,7 +23,7 @@ export function CheckReport({ preview, exercisesById, onToggleChanges }: CheckRe
   const warnings = listWarnings(getShownContent(preview), target, exercisesById);
   const areChangesApplied = shownVersion === 'checked';
   const targetSummary = joinCaption(
-    t('units.minutes', { count: target.minutes }),
+    formatTargetTime(t, target.minutes),
     t(`levels.${target.level}`),
     ...target.restrictions.map((restriction) => t(`generator.restrictions.${restriction}`)),
   );

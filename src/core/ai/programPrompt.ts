@@ -112,7 +112,7 @@ function buildRequest({ choices, exercises, language, revision }: ProgramPromptI
   const { minutes, level, focusAreas, restrictions, goal, limitations, includePersonalExercises } = choices;
   return {
     language: LANGUAGE_NAMES[language],
-    minutes,
+    minutes: Number(minutes.toFixed(1)),
     level,
     focusAreas,
     restrictions,

@@ -21,6 +21,7 @@ export const ai = {
   resultTextPlaceholder: 'Or paste the answer here',
   useText: 'Use this text',
   promptCopied: 'Prompt copied. Send it in your AI chat, then paste the result here.',
+  promptPasted: 'That is the prompt itself. Send it in your AI chat, then copy the answer.',
   copyFailed: 'Could not copy the prompt. Try again.',
   errors: {
     badKey: 'The provider did not accept your key. Check it in Settings.',
@@ -83,10 +84,8 @@ export const generator = {
   fitsRequest: 'Fits your request',
   warningsTitle: 'Check before you train',
   warnings: {
-    tooLong:
-      'It plays for {{playTime}}, which is {{difference}} more than the {{minutes}} min you asked for.',
-    tooShort:
-      'It plays for {{playTime}}, which is {{difference}} less than the {{minutes}} min you asked for.',
+    tooLong: 'It plays for {{playTime}}, which is {{difference}} more than your target of {{target}}.',
+    tooShort: 'It plays for {{playTime}}, which is {{difference}} less than your target of {{target}}.',
     conflict: '{{name}}: {{reason}}.',
     unchecked: '{{name}} is not in the catalog, so it could not be checked against your level and limits.',
   },

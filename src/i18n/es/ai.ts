@@ -23,6 +23,7 @@ export const ai: typeof en.ai = {
   resultTextPlaceholder: 'O pega aquí la respuesta',
   useText: 'Usar este texto',
   promptCopied: 'Prompt copiado. Envíalo en tu chat de IA y pega aquí el resultado.',
+  promptPasted: 'Eso es el propio prompt. Envíalo en tu chat de IA y copia la respuesta.',
   copyFailed: 'No se pudo copiar el prompt. Inténtalo de nuevo.',
   errors: {
     badKey: 'El proveedor no aceptó tu clave. Revísala en Ajustes.',
@@ -85,8 +86,8 @@ export const generator: typeof en.generator = {
   fitsRequest: 'Se ajusta a lo que pediste',
   warningsTitle: 'Revisa esto antes de entrenar',
   warnings: {
-    tooLong: 'Dura {{playTime}}, es decir, {{difference}} más que los {{minutes}} min que pediste.',
-    tooShort: 'Dura {{playTime}}, es decir, {{difference}} menos que los {{minutes}} min que pediste.',
+    tooLong: 'Dura {{playTime}}, es decir, {{difference}} más que tu objetivo de {{target}}.',
+    tooShort: 'Dura {{playTime}}, es decir, {{difference}} menos que tu objetivo de {{target}}.',
     conflict: '{{name}}: {{reason}}.',
     unchecked: '{{name}} no está en el catálogo, así que no se pudo comprobar con tu nivel y tus límites.',
   },

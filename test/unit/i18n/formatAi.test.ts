@@ -27,7 +27,7 @@ test.each([
   'a %s warning gives the play time and its distance from 20 minutes',
   (key, playTimeSec, playTime, difference) => {
     const warning = { kind: 'playTime', playTimeSec, differenceSec: playTimeSec - 1200 };
-    const expected = t(`generator.warnings.${key}`, { playTime, difference, minutes: 20 });
+    const expected = t(`generator.warnings.${key}`, { playTime, difference, target: '20 min' });
     expect(formatProgramWarning(t, warning, 20, getName)).toBe(expected);
   },
 );
