@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import type { AiErrorCode } from '@/core/ai/aiError';
 import { MAX_ATTEMPTS } from '@/core/ai/requestWithRetries';
 import type { AiExchange } from '@/hooks/ai/useAiExchange';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
@@ -11,8 +13,10 @@ import { AppText } from '../ui/AppText';
 import { layout } from '../ui/layoutStyles';
 import { Notice } from '../ui/Notice';
 
+const SETTINGS_ERROR_CODES: AiErrorCode[] = ['badKey', 'unknownModel', 'region', 'rejected'];
+
 interface ExchangeStatusProps {
-  exchange: Pick<AiExchange<unknown>, 'isPending' | 'attempt' | 'notice' | 'cancelRequest'>;
+  exchange: Pick<AiExchange<unknown>, 'isPending' | 'attempt' | 'notice' | 'cancelRequest' | 'clearNotice'>;
   errorTestID: string;
 }
 
@@ -35,16 +39,34 @@ function RequestProgress({ attempt, onCancel }: { attempt: number; onCancel: () 
 /** The progress of a pending request, or the outcome of the last action. */
 export function ExchangeStatus({ exchange, errorTestID }: ExchangeStatusProps) {
   const { t } = useTranslation();
-  const { isPending, attempt, notice, cancelRequest } = exchange;
+  const { isPending, attempt, notice, cancelRequest, clearNotice } = exchange;
+
+  function openSettings() {
+    clearNotice();
+    router.navigate('/ai-settings');
+  }
+
   if (isPending) return <RequestProgress attempt={attempt} onCancel={cancelRequest} />;
 
   switch (notice?.type) {
     case 'promptCopied':
       return <Notice tone="success" message={t('ai.promptCopied')} />;
     case 'copyFailed':
-      return <Notice testID={errorTestID} tone="danger" message={t('ai.copyFailed')} />;
+    case 'promptPasted':
+      return <Notice testID={errorTestID} tone="danger" message={t(`ai.${notice.type}`)} />;
     case 'aiError':
-      return <Notice testID={errorTestID} tone="danger" {...formatAiError(t, notice.error)} />;
+      return (
+        <Notice testID={errorTestID} tone="danger" {...formatAiError(t, notice.error)}>
+          {SETTINGS_ERROR_CODES.includes(notice.error.code) && (
+            <ActionButton
+              variant="text"
+              icon="settings-outline"
+              label={t('ai.openSettings')}
+              onPress={openSettings}
+            />
+          )}
+        </Notice>
+      );
     case 'inputError':
       return <Notice testID={errorTestID} tone="danger" message={formatInputError(t, notice.error)} />;
     default:

@@ -17,7 +17,7 @@ export function OutsideChatSection<Value>({
 
   function submitText() {
     const task = createTask();
-    if (task) void exchange.pasteReply(task, text);
+    if (task && exchange.submitReply(task, text)) setText('');
   }
 
   return (

@@ -14,7 +14,8 @@ export function AdjustForm({ generator, program }: { generator: ProgramGenerator
       title={t('generator.adjustTitle')}
       submitLabel={t('generator.adjust')}
       intro={t('generator.adjustIntro', { name: program.name })}
-      initialInstruction={generator.preview?.request.revision?.instruction}
+      instruction={generator.adjustInstruction}
+      onInstructionChange={generator.setAdjustInstruction}
       createRequest={(instruction) => ({
         choices: deriveChoices(program, exercisesById),
         revision: { content: program, exercisesById, instruction },

@@ -1,17 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RevealedIssueContext } from '@/context/RevealedIssueContext';
-import {
-  DEFAULT_GENERATOR_CHOICES,
-  FOCUS_AREAS,
-  MINUTES_RANGE,
-  RESTRICTIONS,
-  validateGeneratorChoices,
-  type GeneratorChoices,
-} from '@/core/ai/generatorChoices';
+import { FOCUS_AREAS, MINUTES_RANGE, RESTRICTIONS } from '@/core/ai/generatorChoices';
 import { LEVELS } from '@/core/exercise/exercise';
+import { useGeneratorChoices } from '@/hooks/ai/useGeneratorChoices';
 import type { ProgramGenerator } from '@/hooks/ai/useProgramGenerator';
-import { useSettings, useUpdateSettings } from '@/hooks/data/useSettings';
 import { useFormIssues } from '@/hooks/ui/useFormIssues';
 import { CheckboxChips } from '../ui/CheckboxChips';
 import { renderFieldError } from '../ui/FieldError';
@@ -28,14 +20,12 @@ const MINUTES_STEP = 5;
 
 export function ChoicesForm({ generator }: { generator: ProgramGenerator }) {
   const { t } = useTranslation();
-  const updateSettings = useUpdateSettings();
-  const [choices, setChoices] = useState(useSettings().generatorChoices ?? DEFAULT_GENERATOR_CHOICES);
-  const { visibleIssues, revealRequest, validateForm } = useFormIssues(validateGeneratorChoices(choices));
-  const updateChoices = (changes: Partial<GeneratorChoices>) => setChoices({ ...choices, ...changes });
+  const { choices, issues, updateChoices, rememberChoices } = useGeneratorChoices();
+  const { visibleIssues, revealRequest, validateForm } = useFormIssues(issues);
 
   function submitForm() {
     if (!validateForm()) return null;
-    updateSettings.mutate({ generatorChoices: choices });
+    rememberChoices();
     return { choices };
   }
 

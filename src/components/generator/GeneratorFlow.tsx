@@ -38,6 +38,8 @@ export function GeneratorFlow({
         title={t('ai.refine')}
         submitLabel={t('ai.refine')}
         intro={t('generator.refineIntro', { name: getShownContent(preview).name })}
+        instruction={generator.refineInstruction}
+        onInstructionChange={generator.setRefineInstruction}
         createRequest={(instruction) => createRefineRequest(preview, library, instruction)}
       />
     );

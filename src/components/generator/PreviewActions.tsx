@@ -22,7 +22,13 @@ export function PreviewActions({ generator, preview, onSaved }: PreviewProps) {
   const { t } = useTranslation();
   const isOffline = useAiAccess().status === 'offline';
   const createProgram = useCreateProgram(onSaved);
-  const { exchange } = generator;
+  const { exchange, usesOutsideChat } = generator;
+  const regenerateProps = {
+    variant: 'text',
+    icon: 'refresh',
+    label: t('generator.regenerate'),
+    style: layout.grow,
+  } as const;
 
   function savePreview() {
     createProgram.mutate({
@@ -44,15 +50,16 @@ export function PreviewActions({ generator, preview, onSaved }: PreviewProps) {
       {!exchange.isPending && (
         <View>
           <View style={layout.wrapRow}>
-            <AiButton
-              variant="text"
-              icon="refresh"
-              label={t('generator.regenerate')}
-              style={layout.grow}
-              exchange={exchange}
-              createTask={() => generator.createTask(preview.request)}
-              onUseOutsideChat={openOutsideChat}
-            />
+            {usesOutsideChat ? (
+              <ActionButton {...regenerateProps} onPress={openOutsideChat} />
+            ) : (
+              <AiButton
+                {...regenerateProps}
+                exchange={exchange}
+                createTask={() => generator.createTask(preview.request)}
+                onUseOutsideChat={openOutsideChat}
+              />
+            )}
             <ActionButton
               variant="text"
               icon="sparkles-outline"
@@ -64,7 +71,7 @@ export function PreviewActions({ generator, preview, onSaved }: PreviewProps) {
           <ActionButton label={t('common.save')} isBusy={createProgram.isPending} onPress={savePreview} />
         </View>
       )}
-      {isOffline && <AiAccessHint />}
+      {isOffline && !usesOutsideChat && <AiAccessHint />}
     </BottomBar>
   );
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RevealedIssueContext } from '@/context/RevealedIssueContext';
@@ -21,23 +20,24 @@ interface RevisionFormProps {
   title: string;
   submitLabel: string;
   intro: string;
-  initialInstruction?: string;
+  instruction: string;
+  onInstructionChange: (instruction: string) => void;
   createRequest: (instruction: string) => GeneratorRequest;
 }
 
 /** Asks for a change to an existing program in one sentence. */
 export function RevisionForm({
   intro,
-  initialInstruction = '',
+  instruction,
+  onInstructionChange,
   createRequest,
   ...screenProps
 }: RevisionFormProps) {
   const { t } = useTranslation();
-  const [instruction, setInstruction] = useState(initialInstruction);
   const { visibleIssues, revealRequest, validateForm } = useFormIssues(validateFeedback(instruction));
 
   function appendSuggestion(suggestion: string) {
-    setInstruction(
+    onInstructionChange(
       instruction.trim() === '' ? suggestion : `${instruction.trim()}, ${suggestion.toLowerCase()}`,
     );
   }
@@ -56,7 +56,7 @@ export function RevisionForm({
             placeholder={t('generator.instructionPlaceholder')}
             value={instruction}
             error={visibleIssues[0] && <FieldError issue={visibleIssues[0]} />}
-            onChangeText={setInstruction}
+            onChangeText={onInstructionChange}
           />
           <View style={layout.wrapRow}>
             {SUGGESTION_KEYS.map((key) => t(`generator.suggestions.${key}`)).map((suggestion) => (

@@ -18,7 +18,7 @@ export interface AiTask<Value> {
 }
 
 export type ExchangeNotice =
-  | { type: 'promptCopied' | 'copyFailed' }
+  | { type: 'promptCopied' | 'copyFailed' | 'promptPasted' }
   | { type: 'aiError'; error: AiError }
   | { type: 'inputError'; error: InputError };
 
@@ -54,14 +54,24 @@ export function useAiExchange<Value>() {
     );
   }
 
-  /** Reads `typedText` as the reply, or the clipboard if it is omitted. */
-  async function pasteReply({ readReply, onResult }: AiTask<Value>, typedText?: string) {
+  /** Returns whether `text` was accepted. */
+  function submitReply({ prompt, readReply, onResult }: AiTask<Value>, text: string): boolean {
     clearNotice();
-    const text =
-      typedText === undefined ? await readClipboard(clipboard) : { ok: true as const, value: typedText };
-    const reply = text.ok ? readReply(text.value) : text;
+    if (text.trim() === formatPromptForChat(prompt)) {
+      setNotice({ type: 'promptPasted' });
+      return false;
+    }
+    const reply = readReply(text);
     if (reply.ok) onResult(reply.value, 'pasted');
     else setNotice({ type: 'inputError', error: reply.error });
+    return reply.ok;
+  }
+
+  async function pasteReply(task: AiTask<Value>) {
+    clearNotice();
+    const text = await readClipboard(clipboard);
+    if (text.ok) submitReply(task, text.value);
+    else setNotice({ type: 'inputError', error: text.error });
   }
 
   return {
@@ -73,5 +83,6 @@ export function useAiExchange<Value>() {
     cancelRequest: cancelTask,
     copyPrompt,
     pasteReply,
+    submitReply,
   };
 }

@@ -19,6 +19,9 @@ export function useProgramGenerator(startsWithOutsideChat: boolean) {
   const exchange = useAiExchange<GeneratedProgram>();
   const [view, setView] = useState<GeneratorView>('request');
   const [usesOutsideChat, setUsesOutsideChat] = useState(startsWithOutsideChat);
+  // Held here so that a look at the preview, which unmounts the forms, keeps what was typed.
+  const [adjustInstruction, setAdjustInstruction] = useState('');
+  const [refineInstruction, setRefineInstruction] = useState('');
   const [{ previews, previewIndex }, setResults] = useState({
     previews: [] as ProgramPreview[],
     previewIndex: 0,
@@ -36,6 +39,7 @@ export function useProgramGenerator(startsWithOutsideChat: boolean) {
           previews: [...results.previews, preview],
           previewIndex: results.previews.length,
         }));
+        if (view === 'refine') setRefineInstruction('');
         setView('preview');
       },
     };
@@ -54,6 +58,10 @@ export function useProgramGenerator(startsWithOutsideChat: boolean) {
     showView,
     usesOutsideChat,
     setUsesOutsideChat,
+    adjustInstruction,
+    setAdjustInstruction,
+    refineInstruction,
+    setRefineInstruction,
     preview: previews[previewIndex],
     previewIndex,
     previewCount: previews.length,
