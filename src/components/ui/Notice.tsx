@@ -31,8 +31,8 @@ export function Notice({ tone, message, details = [], testID, children }: Notice
   const styles = useStyles();
   const palette = usePalette();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isCollapsible = details.length > MAX_COLLAPSED_DETAILS;
-  const visibleDetails = isExpanded ? details : details.slice(0, MAX_COLLAPSED_DETAILS);
+  const isCollapsed = !isExpanded && details.length > MAX_COLLAPSED_DETAILS;
+  const visibleDetails = isCollapsed ? details.slice(0, MAX_COLLAPSED_DETAILS) : details;
   useAnnouncement(message);
 
   return (
@@ -47,15 +47,14 @@ export function Notice({ tone, message, details = [], testID, children }: Notice
             {detail}
           </AppText>
         ))}
-        {(isCollapsible || children) && (
+        {(isCollapsed || children) && (
           <View style={layout.wrapRow}>
-            {isCollapsible && (
+            {isCollapsed && (
               <ActionButton
                 variant="text"
-                icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-                label={isExpanded ? t('common.showFewer') : t('common.showAll', { total: details.length })}
-                aria-expanded={isExpanded}
-                onPress={() => setIsExpanded(!isExpanded)}
+                icon="chevron-down"
+                label={t('common.showAll', { total: details.length })}
+                onPress={() => setIsExpanded(true)}
               />
             )}
             {children}

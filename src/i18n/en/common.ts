@@ -11,7 +11,6 @@ export const common = {
   retry: 'Retry',
   name: 'Name',
   showAll: 'Show all {{total, number}}',
-  showFewer: 'Show fewer',
   loading: 'Loading',
   clearSearch: 'Clear search',
   increase: 'Increase: {{label}}',

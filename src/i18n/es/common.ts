@@ -13,7 +13,6 @@ export const common: typeof en.common = {
   retry: 'Reintentar',
   name: 'Nombre',
   showAll: 'Ver todo ({{total, number}})',
-  showFewer: 'Ver menos',
   loading: 'Cargando',
   clearSearch: 'Borrar búsqueda',
   increase: 'Aumentar: {{label}}',
