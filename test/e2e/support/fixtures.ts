@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { trackPendingQueries } from './pendingQueries';
 
 function isExternalUrl(url) {
   return url.protocol.startsWith('http') && url.hostname !== 'localhost';
@@ -9,6 +10,10 @@ function isExternalUrl(url) {
  * A test answers a provider's request with `page.route`, which takes precedence over the route here.
  */
 export const test = base.extend({
+  context: async ({ context }, runTest) => {
+    await trackPendingQueries(context);
+    await runTest(context);
+  },
   browserErrors: [
     async ({ context }, runTest) => {
       const errors = [];
