@@ -12,7 +12,8 @@ export function QueryStatus({ query }: { query: Pick<UseQueryResult, 'isError' |
   if (query.isError) return <ErrorState kind="load" onRetry={() => void query.refetch()} />;
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={palette.text.accent}
       style={layout.fill}

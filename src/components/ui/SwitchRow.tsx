@@ -21,7 +21,8 @@ export function SwitchRow({ value, onChange, ...labelProps }: SwitchRowProps) {
     >
       <RowLabel {...labelProps} />
       <Switch
-        aria-label={labelProps.label}
+        // On a phone, Switch ignores `aria-label`.
+        accessibilityLabel={labelProps.label}
         value={value}
         thumbColor={palette.switchThumb}
         trackColor={{ false: palette.fieldBorder, true: palette.accentFill }}
