@@ -3,7 +3,7 @@ import { splitIntoChunks } from '@/core/collections';
 import type { Orm } from './database';
 
 // Keeps the widest table below SQLite's limit of 32,766 parameters per statement.
-const INSERT_BATCH_SIZE = 500;
+export const INSERT_BATCH_SIZE = 500;
 
 export interface Page {
   limit: number;

@@ -1,11 +1,47 @@
+import { getTableColumns, sql, type Column } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import { splitIntoChunks } from '@/core/collections';
 import type { CatalogExercise } from '@/core/exercise/exercise';
-import type { Database } from './database';
-import { createTimestamp } from './rows';
+import type { Database, Orm } from './database';
+import { createTimestamp, INSERT_BATCH_SIZE } from './rows';
 import { animations, catalogState, exercises, SINGLETON_ID } from './schema';
 
 export interface Catalog {
   version: string;
   loadExercises(): CatalogExercise[];
+}
+
+/** Returns the assignments with which an upsert copies `columns` from the row that it could not insert. */
+function copyExcludedValues(columns: Record<string, Column>) {
+  return Object.fromEntries(
+    Object.keys(columns).map((key) => [key, sql`excluded.${sql.identifier(toSnakeCase(key))}`]),
+  );
+}
+
+async function upsertExercises(orm: Orm, catalogExercises: CatalogExercise[]): Promise<void> {
+  const now = createTimestamp();
+  const { id, createdAt, ...updatedColumns } = getTableColumns(exercises);
+  await orm
+    .insert(exercises)
+    .values(catalogExercises.map((exercise) => ({ ...exercise, createdAt: now, updatedAt: now })))
+    .onConflictDoUpdate({ target: id, set: copyExcludedValues(updatedColumns) });
+
+  const animationRows = catalogExercises.map((exercise): typeof animations.$inferInsert => ({
+    id: exercise.animationId,
+    exerciseId: exercise.id,
+    version: 1,
+    origin: 'builtin',
+    createdAt: now,
+    stillPose: exercise.stillPose,
+    data: exercise.clip,
+  }));
+  await orm
+    .insert(animations)
+    .values(animationRows)
+    .onConflictDoUpdate({
+      target: [animations.exerciseId, animations.version],
+      set: copyExcludedValues({ id: animations.id, stillPose: animations.stillPose, data: animations.data }),
+    });
 }
 
 /** Upserts the built-in exercises by id, unless `catalog.version` is already stored. */
@@ -15,17 +51,8 @@ export async function syncCatalog(database: Database, catalog: Catalog): Promise
   if (stored?.version === version) return;
 
   await database.write(async (orm) => {
-    const now = createTimestamp();
-    for (const { clip, stillPose, ...exercise } of catalog.loadExercises()) {
-      await orm
-        .insert(exercises)
-        .values({ ...exercise, createdAt: now, updatedAt: now })
-        .onConflictDoUpdate({ target: exercises.id, set: { ...exercise, updatedAt: now } });
-      const animation = { id: exercise.animationId, stillPose, data: clip };
-      await orm
-        .insert(animations)
-        .values({ ...animation, exerciseId: exercise.id, version: 1, origin: 'builtin', createdAt: now })
-        .onConflictDoUpdate({ target: [animations.exerciseId, animations.version], set: animation });
+    for (const batch of splitIntoChunks(catalog.loadExercises(), INSERT_BATCH_SIZE)) {
+      await upsertExercises(orm, batch);
     }
     await orm
       .insert(catalogState)
