@@ -1,19 +1,17 @@
 import { createHash } from 'node:crypto';
-import type { CatalogExercise } from '@/core/exercise/exercise';
 import { selectStillPose } from '@/core/pose/stillPose';
+import type { PackedExercise } from '@/data/bundledCatalog';
+import { packClip } from '@/data/packedClip';
 import { listSlugs, readCatalogFile, type CatalogFile } from './catalogFile';
 
 interface Bundle {
-  /** A JSON array of `CatalogExercise` with one element a line, so that diffs show which ones changed. */
+  /** A JSON array of `PackedExercise` with one element a line, so that diffs show which ones changed. */
   json: string;
   /** The SHA-256 hash of `json`. */
   version: string;
 }
 
-function toCatalogExercise(
-  file: CatalogFile,
-  filesBySlug: ReadonlyMap<string, CatalogFile>,
-): CatalogExercise {
+function toPackedExercise(file: CatalogFile, filesBySlug: ReadonlyMap<string, CatalogFile>): PackedExercise {
   function resolveSlug(slug: string): string {
     const relative = filesBySlug.get(slug);
     if (!relative) throw new Error(`traits of "${file.name.en}" refer to the unknown slug "${slug}"`);
@@ -34,7 +32,7 @@ function toCatalogExercise(
     traits: { ...traits, easierIds: easier.map(resolveSlug), harderIds: harder.map(resolveSlug) },
     animationId: file.animationId,
     stillPose: selectStillPose(file.clip, file.stillTimeSec),
-    clip: file.clip,
+    clip: packClip(file.clip),
   };
 }
 
@@ -43,7 +41,7 @@ export function createBundle(sourceDirectory: string): Bundle {
   const filesBySlug = new Map(
     listSlugs(sourceDirectory).map((slug) => [slug, readCatalogFile(sourceDirectory, slug)]),
   );
-  const lines = [...filesBySlug.values()].map((file) => JSON.stringify(toCatalogExercise(file, filesBySlug)));
+  const lines = [...filesBySlug.values()].map((file) => JSON.stringify(toPackedExercise(file, filesBySlug)));
   const json = `[\n${lines.join(',\n')}\n]\n`;
   return { json, version: createHash('sha256').update(json).digest('hex') };
 }

@@ -1,10 +1,14 @@
 import type { CatalogExercise } from '@/core/exercise/exercise';
-import catalog from './catalog.json';
 import catalogVersion from './catalogVersion.json';
+import { unpackClip, type PackedClip } from './packedClip';
 
-/** The output of `npm run catalog`. Metro's inline requires defer catalog.json until `loadExercises` runs. */
-export const BUNDLED_CATALOG = {
-  version: catalogVersion.version,
-  // JSON imports lose literal and tuple types. The build script has validated the content.
-  loadExercises: () => catalog as unknown as CatalogExercise[],
-};
+export type PackedExercise = Omit<CatalogExercise, 'clip'> & { clip: PackedClip };
+
+function loadExercises(): CatalogExercise[] {
+  // A default import would evaluate the catalog at every launch: Metro defers only named imports.
+  const exercises: PackedExercise[] = require('./catalog.json');
+  return exercises.map((exercise) => ({ ...exercise, clip: unpackClip(exercise.clip) }));
+}
+
+/** The output of `npm run catalog`, which has validated the content. */
+export const BUNDLED_CATALOG = { version: catalogVersion.version, loadExercises };
