@@ -1,4 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
-const { withRoundworkDefaults } = require('./metro.base.config');
+const { createConfig } = require('./metro.base.config');
 
-module.exports = withRoundworkDefaults(getDefaultConfig(__dirname));
+module.exports = createConfig(__dirname);

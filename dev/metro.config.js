@@ -1,10 +1,3 @@
-const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-const { withRoundworkDefaults } = require('../metro.base.config');
+const { createBrowserConfig } = require('../metro.base.config');
 
-const config = withRoundworkDefaults(getDefaultConfig(__dirname));
-config.watchFolders = [path.dirname(__dirname)];
-// expo-sqlite runs as WebAssembly in a browser.
-config.resolver.assetExts.push('wasm');
-
-module.exports = config;
+module.exports = createBrowserConfig(__dirname);
