@@ -23,7 +23,7 @@ module.exports = defineConfig([
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
-    files: ['index.tsx', '{app,src,dev,scripts}/**/*.{ts,tsx}'],
+    files: ['index.tsx', '{app,src,dev,scripts,bench}/**/*.{ts,tsx}'],
     languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname } },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
@@ -47,7 +47,7 @@ module.exports = defineConfig([
             { target: LAYERS, from: './src/services', message: 'Only an entry point builds services.' },
             { target: './src/services', from: LAYERS.slice(0, 4) },
             { target: './src/core', from: ['./src/data', './src/i18n', './src/theme'] },
-            { target: ['./index.tsx', './app', './src'], from: ['./dev', './test', './scripts'] },
+            { target: ['./index.tsx', './app', './src'], from: ['./dev', './test', './scripts', './bench'] },
           ],
         },
       ],
