@@ -100,9 +100,13 @@ function enterStep(steps: readonly Step[], state: PlayerState, stepIndex: number
   return { ...state, stepIndex, deadlineMs: getDeadlineMs(steps[stepIndex], state.elapsedMs) };
 }
 
+function isDoubleTap(state: PlayerState): boolean {
+  return state.elapsedMs - state.lastAdvanceMs < DOUBLE_TAP_INTERVAL_MS;
+}
+
 /** Ends the current step on a tap. Only a work step records `outcome`. */
 function endStep(steps: readonly Step[], state: PlayerState, outcome: Outcome): PlayerState {
-  if (state.elapsedMs - state.lastAdvanceMs < DOUBLE_TAP_INTERVAL_MS) return state;
+  if (isDoubleTap(state)) return state;
 
   const outcomes = steps[state.stepIndex]?.kind === 'work' ? [...state.outcomes, outcome] : state.outcomes;
   const skipsNextRest = outcome === 'skipped' && steps[state.stepIndex + 1]?.kind === 'rest';
@@ -119,6 +123,8 @@ function returnToPreviousWork(steps: readonly Step[], state: PlayerState): Playe
 
 function extendRest(steps: readonly Step[], state: PlayerState): PlayerState {
   if (steps[state.stepIndex]?.kind !== 'rest' || state.deadlineMs === null) return state;
+  // The button appears where Done was, under the second tap of a double tap.
+  if (isDoubleTap(state)) return state;
   return { ...state, deadlineMs: state.deadlineMs + REST_EXTENSION_SEC * 1000 };
 }
 
