@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { AnimationClip } from '@/core/pose/clip';
 import { selectStillPose } from '@/core/pose/stillPose';
-import { SPACE } from '@/theme/metrics';
+import { GUTTER, SPACE } from '@/theme/metrics';
 import { AppText } from '../ui/AppText';
 import { layout } from '../ui/layoutStyles';
 import { CueList } from './CueList';
@@ -12,15 +12,16 @@ import { Silhouette } from './Silhouette';
 interface FigureFallbackProps {
   clip: AnimationClip;
   cues: string[];
+  isMirrored: boolean;
 }
 
 /** Shown in place of the 3D figure when it cannot be rendered. */
-export function FigureFallback({ clip, cues }: FigureFallbackProps) {
+export function FigureFallback({ clip, cues, isMirrored }: FigureFallbackProps) {
   const { t } = useTranslation();
   const pose = useMemo(() => selectStillPose(clip), [clip]);
   return (
     <View style={styles.container}>
-      <View style={layout.fill}>
+      <View style={[layout.fill, isMirrored && styles.mirrored]}>
         <Silhouette pose={pose} />
       </View>
       <ScrollView nestedScrollEnabled tabIndex={0} style={styles.text} contentContainerStyle={layout.column}>
@@ -34,6 +35,7 @@ export function FigureFallback({ clip, cues }: FigureFallbackProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, padding: SPACE.sm },
+  container: { flex: 1, paddingHorizontal: GUTTER, paddingVertical: SPACE.sm },
+  mirrored: { transform: [{ scaleX: -1 }] },
   text: { flexGrow: 0, maxHeight: '55%' },
 });

@@ -45,7 +45,9 @@ export function FigureViewer({
 
   return (
     <View testID={testID} style={style}>
-      <ErrorBoundary fallback={<FigureFallback clip={shown.data} cues={localize(exercise.cues)} />}>
+      <ErrorBoundary
+        fallback={<FigureFallback clip={shown.data} cues={localize(exercise.cues)} isMirrored={isMirrored} />}
+      >
         <FigureCanvas
           label={t('figure.label', { name: localize(exercise.name) })}
           animation={stored.isLoading && !animation ? null : shown}
