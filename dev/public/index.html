@@ -24,6 +24,12 @@
       div:has(+ input[role='switch']) {
         background-color: #fff !important;
       }
+      /* A covered screen keeps its layout, as on a phone. Otherwise its list measures rows as 0 and mounts all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+        opacity: 0;
+      }
       /* With a mouse, show a phone-width column. The transform confines fixed-position modals to it. */
       @media (pointer: fine) {
         html body {
