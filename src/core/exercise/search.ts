@@ -13,7 +13,7 @@ interface SearchEntry {
   exercise: Exercise;
   /** The name in the interface language, folded and without separators. */
   sortKey: string;
-  /** Every name and alias in both languages, folded, without separators, one per line. */
+  /** Every name and alias in both languages, folded, without separators, each between line breaks. */
   searchableText: string;
 }
 
@@ -31,34 +31,41 @@ function listTermForms(text: string): string[] {
 export function buildSearchIndex(exercises: readonly Exercise[], language: Language): SearchEntry[] {
   const entries = exercises.map((exercise) => {
     const { name, aliases } = exercise;
-    const foldedNames = [name.en, name.es, ...aliases.en, ...aliases.es].map(foldText);
+    const foldedNames = [name.en, name.es, ...aliases.en, ...aliases.es].filter(Boolean).map(foldText);
     return {
       exercise,
       sortKey: foldText(getLocalized(name, language)).replace(SEPARATORS, ''),
-      searchableText: foldedNames.join('\n').replace(SEPARATORS, ''),
+      searchableText: `\n${foldedNames.join('\n')}\n`.replace(SEPARATORS, ''),
     };
   });
   // Not localeCompare, which is a native call per comparison on Hermes.
   return entries.sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
 }
 
-/** Returns the exercises that match every word of the search text. Names that start with it come first. */
+/**
+ * Returns the exercises that match every word of the search text.
+ * A name or alias that equals it comes first, then names that start with it.
+ */
 export function searchExercises(index: readonly SearchEntry[], filter: ExerciseFilter): Exercise[] {
   const query = foldText(filter.searchText);
   const queryForms = listTermForms(query);
   const formsByWord = query.split(' ').map(listTermForms);
+  const exactForms = queryForms.map((form) => `\n${form}\n`);
 
+  const exactMatches: Exercise[] = [];
   const prefixMatches: Exercise[] = [];
   const otherMatches: Exercise[] = [];
   for (const { exercise, sortKey, searchableText } of index) {
     if (filter.source !== 'all' && exercise.source !== filter.source) continue;
     if (filter.muscleGroup !== 'all' && exercise.muscleGroup !== filter.muscleGroup) continue;
     const includesAnyForm = (forms: string[]) => forms.some((form) => searchableText.includes(form));
-    if (queryForms.some((form) => sortKey.startsWith(form))) {
+    if (includesAnyForm(exactForms)) {
+      exactMatches.push(exercise);
+    } else if (queryForms.some((form) => sortKey.startsWith(form))) {
       prefixMatches.push(exercise);
     } else if (includesAnyForm(queryForms) || formsByWord.every(includesAnyForm)) {
       otherMatches.push(exercise);
     }
   }
-  return prefixMatches.concat(otherMatches);
+  return exactMatches.concat(prefixMatches, otherMatches);
 }

@@ -66,6 +66,10 @@ describe('order', () => {
     expect(searchNames(buildSearchIndex(smallLibrary, language), {})).toEqual(expected);
   });
 
+  test.each(['press-up', 'lagartijas'])('lists the exercise with the alias %j first', (searchText) => {
+    expect(searchNames(catalogIndex, { searchText })[0]).toBe('Push-up');
+  });
+
   test('lists names that start with the search text first', () => {
     expect(searchNames(smallIndex, { searchText: 'squats' })).toEqual(['Squat', 'Jump squat']);
   });
