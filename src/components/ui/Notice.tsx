@@ -11,6 +11,7 @@ import { Icon, type IconName } from './Icon';
 import { layout } from './layoutStyles';
 
 const MAX_COLLAPSED_DETAILS = 5;
+const BULLET = '•';
 
 const ICONS = {
   accent: 'information-circle-outline',
@@ -43,9 +44,16 @@ export function Notice({ tone, message, details = [], testID, children }: Notice
           {message}
         </AppText>
         {visibleDetails.map((detail, index) => (
-          <AppText key={index} variant="label" tone="secondary">
-            {detail}
-          </AppText>
+          <View key={index} style={styles.detail}>
+            {details.length > 1 && (
+              <AppText aria-hidden variant="label" tone="secondary">
+                {BULLET}
+              </AppText>
+            )}
+            <AppText variant="label" tone="secondary" style={layout.fill}>
+              {detail}
+            </AppText>
+          </View>
         ))}
         {(isCollapsed || children) && (
           <View style={layout.wrapRow}>
@@ -74,5 +82,6 @@ const useStyles = createStyleHook((palette) => ({
     borderRadius: RADIUS.field,
     backgroundColor: palette.card,
   },
+  detail: { flexDirection: 'row', gap: SPACE.sm },
   content: { flex: 1, gap: SPACE.xs },
 }));

@@ -15,13 +15,14 @@ export type ProgramWarning =
   /** A new or personal exercise has no traits to check. */
   | { kind: 'unchecked'; exerciseId: string };
 
-/** Lists where `content` misses `target` or cannot be checked, with one warning an exercise. */
+/** Lists where `content` misses `target`, then what cannot be checked, with one warning an exercise. */
 export function listWarnings(
   content: ProgramContent,
   target: ProgramTarget,
   exercisesById: ExercisesById,
 ): ProgramWarning[] {
   const warnings: ProgramWarning[] = [];
+  const uncheckedWarnings: ProgramWarning[] = [];
   const targetSec = target.minutes * 60;
   const playTimeSec = measurePlayTimeSec(content.circuits);
   if (!isWithinTolerance(playTimeSec, targetSec)) {
@@ -31,11 +32,11 @@ export function listWarnings(
   for (const exerciseId of listExerciseIds(content.circuits)) {
     const exercise = exercisesById.get(exerciseId);
     if (!exercise?.traits) {
-      warnings.push({ kind: 'unchecked', exerciseId });
+      uncheckedWarnings.push({ kind: 'unchecked', exerciseId });
       continue;
     }
     const reason = findConflict(exercise, target);
     if (reason) warnings.push({ kind: 'conflict', exerciseId, reason });
   }
-  return warnings;
+  return [...warnings, ...uncheckedWarnings];
 }

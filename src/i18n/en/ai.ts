@@ -87,7 +87,7 @@ export const generator = {
     tooLong: 'It plays for {{playTime}}, which is {{difference}} more than your target of {{target}}.',
     tooShort: 'It plays for {{playTime}}, which is {{difference}} less than your target of {{target}}.',
     conflict: '{{name}}: {{reason}}.',
-    unchecked: '{{name}} is not in the catalog, so it could not be checked against your level and limits.',
+    unchecked: '{{name}} is not in the catalog, so it was not checked.',
   },
   changeCount_one: '{{count}} change was made to fit',
   changeCount_other: '{{count}} changes were made to fit',

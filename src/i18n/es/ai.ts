@@ -89,7 +89,7 @@ export const generator: typeof en.generator = {
     tooLong: 'Dura {{playTime}}, es decir, {{difference}} más que tu objetivo de {{target}}.',
     tooShort: 'Dura {{playTime}}, es decir, {{difference}} menos que tu objetivo de {{target}}.',
     conflict: '{{name}}: {{reason}}.',
-    unchecked: '{{name}} no está en el catálogo, así que no se pudo comprobar con tu nivel y tus límites.',
+    unchecked: '{{name}} no está en el catálogo, así que no se comprobó.',
   },
   changeCount_one: 'Se hizo {{count}} cambio para ajustarlo',
   changeCount_other: 'Se hicieron {{count}} cambios para ajustarlo',
