@@ -17,7 +17,7 @@ export interface AiTask<Value> {
   onResult: (value: Value, origin: 'ai' | 'pasted') => void;
 }
 
-export type ExchangeNotice =
+type ExchangeNotice =
   | { type: 'promptCopied' | 'copyFailed' | 'promptPasted' }
   | { type: 'aiError'; error: AiError }
   | { type: 'inputError'; error: InputError };
