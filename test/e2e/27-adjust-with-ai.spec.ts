@@ -23,12 +23,16 @@ const UNUSUAL_LENGTHS = [
   { playTime: '2:00:00', rounds: 11, workSec: 600, restBetweenRoundsSec: 60 },
 ];
 
-async function requestAdjustment(page, programFile, instruction) {
+async function typeAdjustment(page, programFile, instruction) {
   await launchWithKey(page);
   await tapControl(page, 'Programs', 'tab');
   await importProgram(page, programFile);
   await tapControl(page, 'Adjust with AI');
   await getField(page, 'What should change?').fill(instruction);
+}
+
+async function requestAdjustment(page, programFile, instruction) {
+  await typeAdjustment(page, programFile, instruction);
   await tapControl(page, 'Adjust');
 }
 
@@ -74,3 +78,12 @@ for (const { playTime, workSec, ...circuitFields } of UNUSUAL_LENGTHS) {
     await expect(page.getByTestId('generator.changes')).toBeHidden();
   });
 }
+
+test('leaving with an unsent instruction asks first', async ({ page }) => {
+  await typeAdjustment(page, buildReply('Original'), 'More core');
+
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Keep editing');
+
+  await expect(getField(page, 'What should change?')).toHaveValue('More core');
+});

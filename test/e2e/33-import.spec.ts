@@ -141,3 +141,12 @@ test('the import report is gone when the program is opened again', async ({ page
   await expect(getControl(page, 'Edit')).toBeVisible();
   await expect(page.getByTestId('import.report')).toBeHidden();
 });
+
+test('leaving with text in the field asks first', async ({ page }) => {
+  await page.getByTestId('import.text').fill(PROGRAM_TEXT);
+
+  await tapControl(page, 'Back');
+  await tapControl(page, 'Keep editing');
+
+  await expect(page.getByTestId('import.text')).toHaveValue(PROGRAM_TEXT);
+});

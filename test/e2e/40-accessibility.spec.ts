@@ -36,7 +36,7 @@ function findSmallTargets(page) {
 
 for (const device of DEVICES) {
   test.describe(`${device.locale}, ${device.colorScheme}, ${device.viewport.width} wide`, () => {
-    test.use({ ...device, contextOptions: { reducedMotion: 'reduce' } });
+    test.use({ ...device, reducedMotion: 'reduce' });
 
     for (const [area, visitScreens] of Object.entries(SCREEN_TOURS)) {
       test(`the ${area} screens pass axe and have 44-point targets`, async ({ page }, testInfo) => {

@@ -6,6 +6,7 @@ import { createRefineRequest, getShownContent } from '@/core/ai/programPreview';
 import { useProgramGenerator, type ProgramGenerator } from '@/hooks/ai/useProgramGenerator';
 import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { DiscardChangesDialog } from '../ui/DiscardChangesDialog';
 import { PreviewScreen } from './PreviewScreen';
 import { RevisionForm } from './RevisionForm';
 
@@ -19,8 +20,9 @@ export function GeneratorFlow({
   const library = useExercisesById();
   const generator = useProgramGenerator(useLocalSearchParams().via === 'chat');
   const { view, preview } = generator;
-  const leaveGuard = useLeaveGuard(preview !== undefined, (cancelLeave) => {
-    if (view === 'preview') return;
+  const hasUnsavedWork = preview !== undefined || generator.adjustInstruction.trim() !== '';
+  const leaveGuard = useLeaveGuard(hasUnsavedWork, (cancelLeave) => {
+    if (!preview || view === 'preview') return;
     cancelLeave();
     generator.showView('preview');
   });
@@ -30,7 +32,16 @@ export function GeneratorFlow({
     router.replace(`/programs/${programId}/edit`);
   }
 
-  if (!preview || view === 'request') return renderRequestForm(generator);
+  if (!preview || view === 'request') {
+    return (
+      <>
+        {renderRequestForm(generator)}
+        {leaveGuard.isConfirming && (
+          <DiscardChangesDialog onDiscard={leaveGuard.confirmLeave} onCancel={leaveGuard.cancelLeave} />
+        )}
+      </>
+    );
+  }
   if (view === 'refine') {
     return (
       <RevisionForm

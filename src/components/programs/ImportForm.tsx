@@ -1,11 +1,14 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useImportProgram } from '@/hooks/programs/useImportProgram';
+import { useLeaveGuard } from '@/hooks/ui/useLeaveGuard';
 import { formatInputError } from '@/i18n/formatError';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { BottomBar } from '../ui/BottomBar';
+import { DiscardChangesDialog } from '../ui/DiscardChangesDialog';
 import { layout } from '../ui/layoutStyles';
 import { Notice } from '../ui/Notice';
 import { SaveErrorNotice } from '../ui/SaveErrorNotice';
@@ -17,7 +20,11 @@ import { TextField, VERBATIM_INPUT_PROPS } from '../ui/TextField';
 export function ImportForm() {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const importProgram = useImportProgram();
+  const leaveGuard = useLeaveGuard(text !== '');
+  const importProgram = useImportProgram((programId) => {
+    leaveGuard.allowLeave();
+    router.replace(`/programs/${programId}`);
+  });
   const result = importProgram.data;
 
   return (
@@ -63,6 +70,9 @@ export function ImportForm() {
           onPress={() => importProgram.mutate({ type: 'text', text })}
         />
       </BottomBar>
+      {leaveGuard.isConfirming && (
+        <DiscardChangesDialog onDiscard={leaveGuard.confirmLeave} onCancel={leaveGuard.cancelLeave} />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useExercisesById } from '@/context/ExercisesContext';
 import { useImportReport, type ImportReport } from '@/context/ImportReportContext';
 import { useServices } from '@/context/ServicesContext';
@@ -15,7 +14,7 @@ import { useLanguage } from '../ui/useLanguage';
 type ImportSource = { type: 'file' } | { type: 'clipboard' } | { type: 'text'; text: string };
 
 /** The mutation's data is null if the file picker was cancelled. It fails only if the write fails. */
-export function useImportProgram() {
+export function useImportProgram(onImported: (programId: string) => void) {
   const { files, clipboard, createId, triggerHaptic } = useServices();
   const { programs } = useStores();
   const exercisesById = useExercisesById();
@@ -52,7 +51,7 @@ export function useImportProgram() {
       if (!result?.ok) return;
       triggerHaptic('success');
       setReport(result.value);
-      router.replace(`/programs/${result.value.programId}`);
+      onImported(result.value.programId);
     },
   });
 }
