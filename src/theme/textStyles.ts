@@ -28,16 +28,16 @@ export const TEXT_STYLES = {
     textTransform: 'uppercase',
   },
   timer: { fontFamily: MONO_FONT, fontSize: 72, lineHeight: 80 },
-  mono: { fontFamily: MONO_FONT, fontSize: 15, lineHeight: 20 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
-/** The font scale limit of headings, and of text in bars and screens that do not scroll. */
+/** The font scale limit of titles, and of text in bars and screens that do not scroll. */
 export const FIXED_LAYOUT_FONT_SCALE = 1.2;
 
 /** Large text scales less than body text, as in the platforms' own type ramps. */
 export function getMaxFontScale(variant: TextVariant): number {
   if (variant === 'timer') return 1;
+  if (variant === 'heading') return 1.6;
   return TEXT_STYLES[variant].fontSize > TEXT_STYLES.body.fontSize ? FIXED_LAYOUT_FONT_SCALE : 2;
 }

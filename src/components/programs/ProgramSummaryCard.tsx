@@ -52,10 +52,10 @@ export const ProgramSummaryCard = memo(function ProgramSummaryCard({
         onLongPress={() => onOpenMenu(program)}
       >
         <View style={[layout.row, styles.title]}>
+          <OriginIcon origin={origin} />
           <AppText variant="bodyStrong" numberOfLines={2} style={layout.shrink}>
             {name}
           </AppText>
-          <OriginIcon origin={origin} />
         </View>
         <View style={[layout.wrapRow, styles.badges]}>
           {muscleGroups.map((group) => (

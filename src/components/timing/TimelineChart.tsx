@@ -7,6 +7,7 @@ import type { Timeline, TimelineGroup } from '@/core/workout/timeline';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { SPACE } from '@/theme/metrics';
 import { usePalette } from '@/theme/palette';
+import { FIXED_LAYOUT_FONT_SCALE } from '@/theme/textStyles';
 import { AppText } from '../ui/AppText';
 import { layout } from '../ui/layoutStyles';
 
@@ -16,6 +17,10 @@ const BAR_HEIGHTS = { work: 100, rest: 30 };
 // The share of the chart's width that a group needs for its name, and for its number.
 const MIN_NAME_SHARE = 0.2;
 const MIN_NUMBER_SHARE = 0.07;
+const TOTAL_TEXT_PROPS = {
+  variant: 'captionStrong',
+  maxFontSizeMultiplier: FIXED_LAYOUT_FONT_SCALE,
+} as const;
 
 interface TimelineChartProps {
   /** Null draws an empty chart, for a draft whose numbers are invalid. */
@@ -93,15 +98,18 @@ export function TimelineChart({ timeline, circuits, height }: TimelineChartProps
         </View>
       )}
       <View style={styles.totals}>
-        <AppText variant="captionStrong" tone="accent">
+        <AppText {...TOTAL_TEXT_PROPS} tone="accent">
           {t('timeline.work', totals)}
         </AppText>
-        <AppText variant="captionStrong" tone="rest" style={layout.grow}>
+        <AppText {...TOTAL_TEXT_PROPS} tone="rest" style={layout.grow}>
           {t('timeline.rest', totals)}
         </AppText>
-        <AppText variant="mono" testID="timeline.play_time">
-          {totals.playTime}
-        </AppText>
+        <View style={styles.playTime}>
+          <AppText {...TOTAL_TEXT_PROPS}>{t('timeline.total')}</AppText>
+          <AppText {...TOTAL_TEXT_PROPS} testID="timeline.play_time">
+            {totals.playTime}
+          </AppText>
+        </View>
       </View>
     </View>
   );
@@ -116,5 +124,6 @@ const useStyles = createStyleHook((palette) => ({
     borderLeftWidth: 1,
     borderLeftColor: palette.fieldBorder,
   },
-  totals: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm + SPACE.xs },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  playTime: { flexDirection: 'row', gap: SPACE.xs, marginLeft: 'auto' },
 }));

@@ -56,6 +56,7 @@ export const timeline = {
   summary: 'Timeline. Work {{work}}, rest {{rest}}, play time {{playTime}}.',
   work: 'Work {{work}}',
   rest: 'Rest {{rest}}',
+  total: 'Total',
   unknown: '–',
 };
 

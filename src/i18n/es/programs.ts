@@ -58,6 +58,7 @@ export const timeline: typeof en.timeline = {
   summary: 'Línea de tiempo. Trabajo {{work}}, descanso {{rest}}, duración total {{playTime}}.',
   work: 'Trabajo {{work}}',
   rest: 'Descanso {{rest}}',
+  total: 'Total',
   unknown: '–',
 };
 
