@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './scripts/chromium';
 
 const port = Number(process.env.E2E_PORT ?? 4173);
+const serverCommand = process.env.E2E_DEV_SERVER ? 'npm run dev --' : 'sirv dev/dist --single --quiet';
 
 export default defineConfig({
   testDir: 'test/e2e',
@@ -24,5 +25,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: getChromiumLaunchOptions(),
   },
-  webServer: { command: `sirv dev/dist --single --quiet --port ${port}`, port },
+  webServer: { command: `${serverCommand} --port ${port}`, port },
 });

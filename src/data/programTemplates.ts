@@ -4,7 +4,7 @@ import type { Circuit, ProgramContent } from '@/core/program/program';
 import type { Language } from '@/core/text/language';
 import templates from './templates.json';
 
-export interface ProgramTemplate {
+interface ProgramTemplate {
   id: string;
   level: Level;
   content: ProgramContent;

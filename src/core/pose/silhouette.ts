@@ -3,7 +3,7 @@ import { buildStrokes, type Stroke } from './silhouetteStrokes';
 import { addScaledVector, computeBoundingBox, createVector, type Vector } from './vector';
 
 /** An SVG path to stroke with round caps and joins, and no fill. */
-export interface SilhouettePath {
+interface SilhouettePath {
   d: string;
   strokeWidth: number;
   tone: Stroke['tone'];

@@ -10,7 +10,7 @@ import { createUniqueName } from '../text/uniqueName';
 import { exerciseFieldsSchema, type FileExercise, type FileItem } from './programSchema';
 import { parseClip } from './readClip';
 
-export type ExerciseDraft = Omit<NewExercise, 'id'>;
+type ExerciseDraft = Omit<NewExercise, 'id'>;
 
 export interface RenamedExercise {
   from: string;

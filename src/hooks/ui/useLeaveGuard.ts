@@ -3,8 +3,6 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-export type LeaveGuard = ReturnType<typeof useLeaveGuard>;
-
 /** While `isEnabled`, holds back any removal of the screen (header, swipe or system Back) until confirmed. */
 export function useLeaveGuard(isEnabled: boolean, onBlocked?: (cancelLeave: () => void) => void) {
   const navigation = useNavigation();
