@@ -65,7 +65,7 @@ export function getDragHandle(page, name) {
 }
 
 /** `side` is "above" or "below" the item or circuit header called `targetName`. */
-export async function getDropPosition(page, side, targetName) {
+async function getDropPosition(page, side, targetName) {
   const { x, y } = await getCenter(getDragHandle(page, targetName));
   return { x, y: y + DROP_OFFSETS[side] };
 }

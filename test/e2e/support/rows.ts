@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 /** Returns the labels of `rows` from top to bottom. A recycling list's DOM order is arbitrary. */
-export function readRowLabels(rows) {
+function readRowLabels(rows) {
   return rows
     .filter({ visible: true })
     .evaluateAll((elements) =>
