@@ -10,7 +10,7 @@ const FONT_FILE = /\.(ttf|otf)$/;
 const APP_FONTS = ['Ionicons.ttf', 'SpaceGrotesk_700Bold.ttf', 'SpaceMono_700Bold.ttf'];
 const EXPECTED_FONTS: Record<Platform, string[]> = {
   ios: APP_FONTS,
-  // expo-router imports this font unconditionally: https://github.com/expo/expo/issues/43614
+  // expo-router imports this font unconditionally: https://github.com/expo/expo/pull/45689
   android: [...APP_FONTS, 'MaterialSymbols_400Regular.ttf'],
 };
 
