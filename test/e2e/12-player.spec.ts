@@ -135,3 +135,12 @@ test('a double tap on Done does not extend the rest that follows', async ({ page
 
   await expectStep(page, 'Rest 0:10');
 });
+
+test('a double tap on the last Skip does not close the summary', async ({ page }) => {
+  await launchWithProgram(page, [buildFileCircuit(buildRepsItems(['Squat']))]);
+  await startWorkout(page);
+
+  await tapControl(page, 'Skip');
+
+  await expect(getControl(page, 'Finish')).toBeDisabled();
+});

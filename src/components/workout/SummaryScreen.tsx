@@ -1,13 +1,15 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatClock } from '@/core/text/formatClock';
-import { countOutcomes, type PlayerState } from '@/core/workout/player';
+import { countOutcomes, DOUBLE_TAP_INTERVAL_MS, type PlayerState } from '@/core/workout/player';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { navigateBack } from '@/lib/navigation';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
+import { BottomBar } from '../ui/BottomBar';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layoutStyles';
 import { SaveErrorNotice } from '../ui/SaveErrorNotice';
@@ -33,7 +35,13 @@ export function SummaryScreen({ programName, state, hasLogFailed, onRetryLog }: 
   ] as const;
   useAnnouncement(t('summary.title'));
 
-  // Finish is not pinned to the bottom, where the second tap of a double tap on Skip would land on it.
+  // Finish appears where Skip was, under the second tap of a double tap.
+  const [canFinish, setCanFinish] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setCanFinish(true), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
   return (
     <Screen>
       <ScrollBody>
@@ -61,16 +69,18 @@ export function SummaryScreen({ programName, state, hasLogFailed, onRetryLog }: 
               </View>
             ))}
           </Surface>
-          {hasLogFailed && <SaveErrorNotice onRetry={onRetryLog} />}
-          <ActionButton label={t('summary.finish')} onPress={navigateBack} />
         </View>
       </ScrollBody>
+      <BottomBar>
+        {hasLogFailed && <SaveErrorNotice onRetry={onRetryLog} />}
+        <ActionButton label={t('summary.finish')} disabled={!canFinish} onPress={navigateBack} />
+      </BottomBar>
     </Screen>
   );
 }
 
 const useStyles = createStyleHook((palette) => ({
-  content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg, paddingBottom: SPACE.xxl },
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg },
   checkCircle: {
     width: 104,
     height: 104,

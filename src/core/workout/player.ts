@@ -2,9 +2,9 @@ import type { Step, WorkStep } from './steps';
 
 export const READY_SEC = 5;
 export const REST_EXTENSION_SEC = 15;
+export const DOUBLE_TAP_INTERVAL_MS = 350;
 
 const READY_STEP_INDEX = -1;
-const DOUBLE_TAP_INTERVAL_MS = 350;
 
 type Outcome = 'completed' | 'skipped';
 
