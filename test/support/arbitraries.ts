@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { LIMITS } from '@/core/limits';
+import { clearSingleItemRest } from '@/core/program/program';
 
 const restArbitrary = fc.oneof(fc.constant(0), fc.integer({ min: 0, max: 90 }), fc.integer(LIMITS.restSec));
 
@@ -48,7 +49,10 @@ export function createProgramArbitrary(exerciseIds = ['exercise-1', 'exercise-2'
     {
       name: createTextArbitrary(30).filter((name) => name !== ''),
       notes: createTextArbitrary(50),
-      circuits: fc.array(createCircuitArbitrary(exerciseIds), { minLength: 1, maxLength: 4 }),
+      circuits: fc.array(createCircuitArbitrary(exerciseIds).map(clearSingleItemRest), {
+        minLength: 1,
+        maxLength: 4,
+      }),
     },
     { noNullPrototype: true },
   );

@@ -1,5 +1,5 @@
 import { INITIAL_VALUES } from '../exercise/exercise';
-import type { Circuit, CircuitItem, ProgramContent } from '../program/program';
+import { clearSingleItemRest, type Circuit, type CircuitItem, type ProgramContent } from '../program/program';
 
 const INITIAL_ROUNDS = 3;
 
@@ -69,16 +69,17 @@ export function toProgramContent(draft: Draft): ProgramContent {
   return {
     name: draft.name.trim(),
     notes: draft.notes.trim(),
-    circuits: draft.circuits.map(({ key, items, ...circuit }, circuitIndex) => ({
-      ...circuit,
-      name: circuit.name.trim(),
-      restAfterCircuitSec: circuitIndex === draft.circuits.length - 1 ? null : circuit.restAfterCircuitSec,
-      items: items.map(({ key, otherModeValue, otherModeStep, ...item }) => ({
-        ...item,
-        restAfterSec: items.length === 1 ? 0 : item.restAfterSec,
-        note: item.note.trim(),
-      })),
-    })),
+    circuits: draft.circuits.map(({ key, items, ...circuit }, circuitIndex) =>
+      clearSingleItemRest({
+        ...circuit,
+        name: circuit.name.trim(),
+        restAfterCircuitSec: circuitIndex === draft.circuits.length - 1 ? null : circuit.restAfterCircuitSec,
+        items: items.map(({ key, otherModeValue, otherModeStep, ...item }) => ({
+          ...item,
+          note: item.note.trim(),
+        })),
+      }),
+    ),
   };
 }
 

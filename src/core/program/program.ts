@@ -67,3 +67,9 @@ export function listItems(circuits: readonly Circuit[]): CircuitItem[] {
 export function listExerciseIds(circuits: readonly Circuit[]): string[] {
   return [...new Set(listItems(circuits).map((item) => item.exerciseId))];
 }
+
+/** A circuit of one item has only its round rest, so its item rest is stored as 0. */
+export function clearSingleItemRest(circuit: Circuit): Circuit {
+  if (circuit.items.length !== 1) return circuit;
+  return { ...circuit, items: circuit.items.map((item) => ({ ...item, restAfterSec: 0 })) };
+}

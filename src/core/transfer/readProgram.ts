@@ -1,7 +1,7 @@
 import type { NewExercise } from '../exercise/exercise';
 import type { InputError } from '../input/inputError';
 import { parseStructure } from '../input/parseStructure';
-import type { Circuit, CircuitItem, ProgramContent } from '../program/program';
+import { clearSingleItemRest, type Circuit, type CircuitItem, type ProgramContent } from '../program/program';
 import { validateProgram } from '../program/validateProgram';
 import type { Result } from '../result';
 import { createExerciseResolver, type ExerciseResolver, type ResolverOptions } from './exerciseResolver';
@@ -59,10 +59,10 @@ export function readProgram(
   const circuits = resolveCircuits(file.value.circuits, resolver);
   if (!circuits.ok) return circuits;
 
-  const content = { ...file.value.program, circuits: circuits.value };
-  const [issue] = validateProgram(content);
+  const [issue] = validateProgram({ ...file.value.program, circuits: circuits.value });
   if (issue) return { ok: false, error: { code: 'invalid', issue } };
 
+  const content = { ...file.value.program, circuits: circuits.value.map(clearSingleItemRest) };
   const additions = renameClashingExercises(resolver.listNewExercises(), options.exercises, options.language);
   return { ok: true, value: { content, ...additions } };
 }

@@ -35,9 +35,8 @@ function listExerciseIds(result) {
 }
 
 describe('structure', () => {
-  const content = buildProgram({
-    circuits: [buildCircuit({ rounds: 2, items: [buildItem({ exerciseId: 'plank' })] })],
-  });
+  const plank = buildItem({ exerciseId: 'plank' });
+  const content = buildProgram({ circuits: [buildCircuit({ rounds: 2, items: [plank, plank] })] });
 
   test.each([
     ['absent optional fields', {}],
@@ -46,11 +45,17 @@ describe('structure', () => {
     ['integers as strings', { value: '20', restAfterSec: ' 10 ' }],
     ['enum values in another case', { mode: 'TIMED' }],
   ])('accepts %s', (_, overrides) => {
-    expect(importItem(overrides).value).toEqual({ content, newExercises: [], renamedExercises: [] });
+    const result = importFile({ items: [buildFileItem(overrides), buildFileItem()] });
+    expect(result.value).toEqual({ content, newExercises: [], renamedExercises: [] });
   });
 
   test('accepts a program wrapped in a one-element array', () => {
-    expect(importText(`Result: ${JSON.stringify([buildFile()])}`).value.content).toEqual(content);
+    const file = buildFile({ items: [buildFileItem(), buildFileItem()] });
+    expect(importText(`Result: ${JSON.stringify([file])}`).value.content).toEqual(content);
+  });
+
+  test('stores item rest 0 for a circuit of one item, as the editor does', () => {
+    expect(importItem({ restAfterSec: 10 }).value.content.circuits[0].items[0].restAfterSec).toBe(0);
   });
 
   test.each([

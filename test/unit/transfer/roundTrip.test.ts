@@ -115,7 +115,10 @@ test('any damaged export imports as a valid program or is rejected with a cause'
 
 test('special characters survive a round trip in every text field', () => {
   const text = SPECIAL_CHARACTER_TEXT;
-  const circuit = buildCircuit({ name: text, items: [buildItem({ exerciseId: 'first', note: text })] });
+  const circuit = buildCircuit({
+    name: text,
+    items: [buildItem({ exerciseId: 'first', restAfterSec: 0, note: text })],
+  });
   const fields = buildExerciseFields({
     name: { en: text, es: text },
     description: { en: text, es: text },
