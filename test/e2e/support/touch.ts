@@ -1,4 +1,6 @@
 const MOVE_STEP_COUNT = 8;
+// A finger lifted in motion starts a fling, and Chromium consumes the next tap to cancel it.
+const HOLD_BEFORE_RELEASE_MS = 150;
 
 export async function getCenter(locator) {
   const { x, y, width, height } = await locator.boundingBox();
@@ -30,6 +32,7 @@ export async function startTouch(locator) {
   }
 
   async function release() {
+    await page.waitForTimeout(HOLD_BEFORE_RELEASE_MS);
     await dispatchTouch('touchEnd', []);
     await session.detach();
   }
