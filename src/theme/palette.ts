@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
 
 const DARK_PALETTE = {
@@ -54,6 +55,13 @@ const LIGHT_PALETTE: Palette = {
   },
 };
 
+export const PaletteContext = createContext(DARK_PALETTE);
+
 export function usePalette(): Palette {
+  return use(PaletteContext);
+}
+
+/** The value of `PaletteContext`. Only the root subscribes to the color scheme, rather than every text. */
+export function useSystemPalette(): Palette {
   return useColorScheme() === 'light' ? LIGHT_PALETTE : DARK_PALETTE;
 }

@@ -8,6 +8,7 @@ import { useReducedMotionSetting } from '@/hooks/ui/useReducedMotionSetting';
 import { createI18n } from '@/i18n/createI18n';
 import { createQueryClient } from '@/lib/queryClient';
 import type { Services } from '@/lib/services';
+import { PaletteContext, useSystemPalette } from '@/theme/palette';
 
 interface AppRootProps {
   services: Services;
@@ -23,7 +24,9 @@ export function AppRoot({ services, routes }: AppRootProps) {
       <ReducedMotionContext value={useReducedMotionSetting()}>
         <I18nextProvider i18n={i18n}>
           <QueryClientProvider client={queryClient}>
-            <ExpoRoot context={routes} />
+            <PaletteContext value={useSystemPalette()}>
+              <ExpoRoot context={routes} />
+            </PaletteContext>
           </QueryClientProvider>
         </I18nextProvider>
       </ReducedMotionContext>

@@ -18,11 +18,16 @@ export interface Database {
   write<T>(task: Task<T>): Promise<T>;
 }
 
+async function countAppliedMigrations(orm: Orm): Promise<number> {
+  const tables = await orm.values(sql`select 1 from sqlite_master where name = '__drizzle_migrations'`);
+  return tables.length === 0 ? 0 : (await orm.values(sql`select 1 from __drizzle_migrations`)).length;
+}
+
 async function applyMigrations(orm: Orm): Promise<void> {
+  const pendingCount = migrations.journal.entries.length - (await countAppliedMigrations(orm));
+  if (pendingCount < 0) throw new NewerDatabaseError();
   // The migrator is typed for the synchronous driver but only uses the dialect and session of `orm`.
-  await migrate(orm as unknown as ExpoSQLiteDatabase, migrations);
-  const appliedMigrations = await orm.values(sql`select created_at from __drizzle_migrations`);
-  if (appliedMigrations.length > migrations.journal.entries.length) throw new NewerDatabaseError();
+  if (pendingCount > 0) await migrate(orm as unknown as ExpoSQLiteDatabase, migrations);
 }
 
 export async function openDatabase(connection: SqlConnection): Promise<Database> {

@@ -1,5 +1,5 @@
 import { useColorScheme } from 'react-native';
-import { usePalette as getPalette } from '@/theme/palette';
+import { useSystemPalette as getPalette } from '@/theme/palette';
 
 jest.mock('react-native', () => ({ useColorScheme: jest.fn() }));
 
