@@ -13,6 +13,7 @@ import { layout } from '../ui/layoutStyles';
 
 const VIEW_BOX = { width: 1000, height: 100 };
 const BAR_GAP = 2;
+const REST_BAR_OPACITY = 0.6;
 const BAR_HEIGHTS = { work: 100, rest: 30 };
 // The share of the chart's width that a group needs for its name, and for its number.
 const MIN_NAME_SHARE = 0.2;
@@ -77,7 +78,7 @@ export function TimelineChart({ timeline, circuits, height }: TimelineChartProps
             preserveAspectRatio="none"
           >
             <Path d={paths.work} fill={palette.text.accent} />
-            <Path d={paths.rest} fill={palette.restFill} />
+            <Path d={paths.rest} fill={palette.restFill} fillOpacity={REST_BAR_OPACITY} />
           </Svg>
         )}
       </View>

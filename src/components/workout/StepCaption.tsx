@@ -40,9 +40,10 @@ export const StepCaption = memo(function StepCaption({
   const phaseName =
     step?.kind === 'work' ? (sideName ?? t('player.work')) : t(`player.rests.${step?.restKind ?? 'ready'}`);
   const upNext = t('player.upNext', { details: joinCaption(amount, sideName) });
-  const guidance = [item.note, ...(exercise.animationId ? [] : localize(exercise.cues))]
-    .filter(Boolean)
-    .join('\n');
+  const cues = localize(exercise.cues);
+  // Without an animation the cues are the only instruction, so all of them show.
+  const guidanceLines = exercise.animationId ? [item.note || (isWork && cues[0])] : [item.note, ...cues];
+  const guidance = guidanceLines.filter(Boolean).join('\n');
   const activeBadge = isWork ? 'work' : 'rest';
   const badge = isPaused ? 'paused' : activeBadge;
 

@@ -31,7 +31,7 @@ export const editor = {
     circuitEnd: 'Not played: the circuit ends here',
   },
   unusedRoundRest: 'Not played: there is only one round',
-  followsRoundRest: 'Seconds, as the round rest',
+  followsRoundRest: 'Same as the round rest',
   useRoundRest: 'Use the round rest',
   autosaveFailed: 'The draft could not be stored. Save now so that you don’t lose it.',
 };

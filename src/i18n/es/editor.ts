@@ -33,7 +33,7 @@ export const editor: typeof en.editor = {
     circuitEnd: 'No se aplica: aquí termina el circuito',
   },
   unusedRoundRest: 'No se aplica: solo hay una ronda',
-  followsRoundRest: 'Segundos, como entre rondas',
+  followsRoundRest: 'Igual que entre rondas',
   useRoundRest: 'Usar el descanso entre rondas',
   autosaveFailed: 'No se pudo guardar el borrador. Guarda ahora para no perderlo.',
 };
