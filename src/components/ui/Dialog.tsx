@@ -3,17 +3,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { AppText } from './AppText';
-import { Overlay, type OverlayProps } from './Overlay';
+import type { ModalProps } from './BaseModal';
+import { Overlay } from './Overlay';
 
-interface DialogProps extends OverlayProps {
+interface DialogProps extends ModalProps {
   message?: string;
 }
 
-export function Dialog({ title, message, children, ...overlayProps }: DialogProps) {
+export function Dialog({ title, message, children, ...modalProps }: DialogProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay title={title} position="center" {...overlayProps}>
+    <Overlay title={title} position="center" {...modalProps}>
       <View style={[styles.dialog, { marginBottom: insets.bottom + SPACE.md }]}>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -4,27 +4,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { GUTTER, MAX_CONTENT_WIDTH, RADIUS, SPACE } from '@/theme/metrics';
 import { AppText } from './AppText';
+import type { ModalProps } from './BaseModal';
 import { IconButton } from './IconButton';
 import { layout } from './layoutStyles';
-import { Overlay, type OverlayProps } from './Overlay';
+import { Overlay } from './Overlay';
 
-export function Sheet({ children, ...overlayProps }: OverlayProps) {
+export function Sheet({ children, ...modalProps }: ModalProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay position="flex-end" {...overlayProps}>
+    <Overlay position="flex-end" {...modalProps}>
       <View style={styles.sheet}>
         <View style={styles.header}>
           <AppText role="heading" variant="heading" numberOfLines={2} style={layout.fill}>
-            {overlayProps.title}
+            {modalProps.title}
           </AppText>
-          <IconButton
-            icon="close"
-            tone="secondary"
-            label={t('common.close')}
-            onPress={overlayProps.onClose}
-          />
+          <IconButton icon="close" tone="secondary" label={t('common.close')} onPress={modalProps.onClose} />
         </View>
         <ScrollView
           keyboardShouldPersistTaps="handled"
