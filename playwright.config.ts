@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './scripts/chromium';
 
@@ -8,6 +9,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   outputDir: 'artifacts/e2e',
   fullyParallel: true,
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: true,
   retries: 0,
   timeout: 120_000,

@@ -4,6 +4,24 @@ import type { LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each browser context otherwise loads two hidden address-bar pages.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The flag replaces Playwright's own, so its entries for navigation and background traffic are repeated.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+  'HttpsUpgrades',
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 function findChromiumOnPath(): string {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
@@ -28,6 +46,7 @@ export function getChromiumLaunchOptions(): LaunchOptions {
       '--disable-background-networking',
       '--disable-component-update',
       '--disable-sync',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
     ],
   };
 }
