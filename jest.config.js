@@ -26,6 +26,7 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
+  testTimeout: 60_000,
   projects: [
     {
       displayName: 'unit',

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { Ajv } from 'ajv';
 import { buildClipPrompt } from '@/core/ai/clipPrompt';
 import { buildProgramPrompt } from '@/core/ai/programPrompt';
 import { formatPromptForChat } from '@/core/ai/promptText';
@@ -102,7 +102,9 @@ describe('the program prompt', () => {
   });
 
   it.each(MODEL_REPLIES)('has a schema that accepts the reply $name', ({ reply }) => {
-    expect(z.fromJSONSchema(buildPrompt().schema).safeParse(JSON.parse(reply)).error).toBeUndefined();
+    const ajv = new Ajv();
+    ajv.validate(buildPrompt().schema, JSON.parse(reply));
+    expect(ajv.errors).toBeNull();
   });
 });
 
