@@ -1,5 +1,5 @@
-import { getField, launchApp, tapControl } from './support/app';
-import { confirmPicker, saveProgram } from './support/editor';
+import { launchApp, tapControl } from './support/app';
+import { confirmPicker, saveProgram, tapAndType, typeOverSelection } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { copyProgramFile, PROGRAM_NAME } from './support/programs';
 
@@ -9,21 +9,6 @@ test.use({ reducedMotion: 'reduce' });
 
 function readTouchCount(page) {
   return page.evaluate(() => window.touchCount);
-}
-
-/** Types without focusing by script, so that the touch that a phone needs is counted. */
-async function tapAndType(page, label, text) {
-  await getField(page, label).tap();
-  await typeOverSelection(page, label, text);
-}
-
-async function typeOverSelection(page, label, text) {
-  const field = getField(page, label);
-  await expect(field).toBeFocused();
-  await expect
-    .poll(() => field.evaluate((input) => input.selectionEnd - input.selectionStart === input.value.length))
-    .toBe(true);
-  await page.keyboard.type(text);
 }
 
 async function expectSavedCircuit(page, circuitFields, itemFields) {

@@ -8,6 +8,7 @@ import {
   launchNewProgramEditor,
   saveProgram,
   selectMenuAction,
+  tapAndType,
 } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { playWorkout } from './support/player';
@@ -107,8 +108,7 @@ test('swapping for an easier exercise keeps the timing', async ({ page }) => {
 test('Undo reverts each edit in turn, and Redo applies them again', async ({ page }) => {
   await launchEditor(page, [PLANK_AND_PUSH_UP]);
   await getItemRow(page, 'Plank').tap();
-  await getField(page, 'Seconds').clear();
-  await page.keyboard.type('120');
+  await tapAndType(page, 'Seconds', '120');
   await tapControl(page, 'Delete');
 
   await tapControl(page, 'Undo');

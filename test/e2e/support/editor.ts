@@ -50,6 +50,22 @@ export async function fillFields(page, valuesByLabel) {
   }
 }
 
+/** Types without focusing by script, so that the touch that a phone needs is counted. */
+export async function tapAndType(page, label, text) {
+  await getField(page, label).tap();
+  await typeOverSelection(page, label, text);
+}
+
+/** Waits for the select-on-focus, which a browser applies in a later task and would select typed text. */
+export async function typeOverSelection(page, label, text) {
+  const field = getField(page, label);
+  await expect(field).toBeFocused();
+  await expect
+    .poll(() => field.evaluate((input) => input.selectionEnd - input.selectionStart === input.value.length))
+    .toBe(true);
+  await page.keyboard.type(text);
+}
+
 export async function selectMenuAction(page, menuButtonName, actionName) {
   await tapControl(page, menuButtonName);
   await tapControl(page.getByRole('dialog'), actionName);
