@@ -8,7 +8,7 @@ import type { ProgramContent } from '../program/program';
 import type { Result } from '../result';
 import type { ResolverOptions } from '../transfer/exerciseResolver';
 import { PROGRAM_FORMAT, readDocument } from '../transfer/readDocument';
-import { readProgram } from '../transfer/readProgram';
+import { parseProgram } from '../transfer/readProgram';
 import { checkProgram } from './checkProgram';
 import { RESTRICTIONS, type GeneratorChoices } from './generatorChoices';
 import type { ProgramChange } from './programChange';
@@ -62,7 +62,7 @@ export function readGeneratedProgram(
 ): Result<GeneratedProgram, InputError> {
   const document = readDocument(text, PROGRAM_FORMAT, MAX_REPLY_BYTES);
   if (!document.ok) return document;
-  const program = readProgram(text, { ...resolverOptions, maxBytes: MAX_REPLY_BYTES });
+  const program = parseProgram(document.value, resolverOptions);
   if (!program.ok) return program;
 
   const { content: original, newExercises } = program.value;

@@ -43,14 +43,12 @@ function resolveCircuits(
   return { ok: true, value: circuits };
 }
 
-/** Reads a program-v1 program from a file's text, pasted text or an AI reply. */
-export function readProgram(
-  text: string,
-  options: ResolverOptions & { maxBytes: number },
+/** Validates a program-v1 `document` from `readDocument` and resolves its exercises. */
+export function parseProgram(
+  document: unknown,
+  options: ResolverOptions,
 ): Result<ResolvedProgram, InputError> {
-  const document = readDocument(text, PROGRAM_FORMAT, options.maxBytes);
-  if (!document.ok) return document;
-  const file = parseStructure(programFileSchema, document.value);
+  const file = parseStructure(programFileSchema, document);
   if (!file.ok) return file;
   const duplicateIdError = findDuplicateIdError(file.value.exercises);
   if (duplicateIdError) return { ok: false, error: duplicateIdError };
@@ -65,4 +63,13 @@ export function readProgram(
   const content = { ...file.value.program, circuits: circuits.value.map(clearSingleItemRest) };
   const additions = renameClashingExercises(resolver.listNewExercises(), options.exercises, options.language);
   return { ok: true, value: { content, ...additions } };
+}
+
+/** Reads a program-v1 program from a file's text or pasted text. */
+export function readProgram(
+  text: string,
+  options: ResolverOptions & { maxBytes: number },
+): Result<ResolvedProgram, InputError> {
+  const document = readDocument(text, PROGRAM_FORMAT, options.maxBytes);
+  return document.ok ? parseProgram(document.value, options) : document;
 }
