@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AiProvider } from '@/core/ai/aiClient';
-import { PROVIDER_DETAILS } from '@/core/ai/providers';
+import { PROVIDER_DETAILS, resolveModel } from '@/core/ai/providers';
 import { useSaveApiKey } from '@/hooks/ai/apiKeyQueries';
 import { useAiAccess } from '@/hooks/ai/useAiAccess';
 import { SaveErrorNotice } from '../ui/SaveErrorNotice';
@@ -67,7 +67,7 @@ export function CredentialFields({
         <KeyActions
           key={editCount}
           // The typed values, because the stored ones trail them by a write.
-          credentials={{ provider, apiKey, model: model.trim() || defaultModel }}
+          credentials={{ provider, apiKey, model: resolveModel(provider, model) }}
           isOffline={access.status === 'offline'}
           onRemoveKey={() => changeKey('')}
         />

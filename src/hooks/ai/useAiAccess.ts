@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import type { AiCredentials } from '@/core/ai/aiClient';
-import { PROVIDER_DETAILS } from '@/core/ai/providers';
+import { resolveModel } from '@/core/ai/providers';
 import { useSettings } from '../data/useSettings';
 import { useApiKey } from './apiKeyQueries';
 
@@ -16,6 +16,6 @@ export function useAiAccess(): AiAccess {
   useEffect(() => connectivity.subscribe(setIsOnline), [connectivity]);
 
   if (!provider || !apiKey) return { status: 'noKey' };
-  const model = aiModels[provider] || PROVIDER_DETAILS[provider].defaultModel;
+  const model = resolveModel(provider, aiModels[provider]);
   return { status: isOnline ? 'ready' : 'offline', credentials: { provider, apiKey, model } };
 }
