@@ -84,6 +84,7 @@ export function ExerciseList({
             variant="secondary"
             icon="add"
             label={t('library.create')}
+            style={styles.createButton}
             onPress={() => onCreate(filter.searchText.trim())}
           />
         </EmptyState>
@@ -106,5 +107,6 @@ export function ExerciseList({
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: GUTTER, paddingBottom: FLOATING_ACTIONS_INSET },
+  createButton: { marginBottom: FLOATING_ACTIONS_INSET },
   sectionTitle: { paddingTop: SPACE.md, paddingBottom: SPACE.xs },
 });
