@@ -1,18 +1,13 @@
 import path from 'node:path';
 import { TEST_AI_KEY } from '../../dev/testAiKey';
 import { findDuplicatePackages } from './duplicatePackages';
-import type { NativeBundle, Platform } from './nativeBundle';
+import type { NativeBundle } from './nativeBundle';
 
 const MAX_BYTECODE_BYTES = 6_000_000;
 const DEVELOPMENT_MODULE = /^(dev|test|bench|scripts)\//;
 const FONT_FILE = /\.(ttf|otf)$/;
 
-const APP_FONTS = ['Ionicons.ttf', 'SpaceGrotesk_700Bold.ttf', 'SpaceMono_700Bold.ttf'];
-const EXPECTED_FONTS: Record<Platform, string[]> = {
-  ios: APP_FONTS,
-  // expo-router imports this font unconditionally: https://github.com/expo/expo/pull/45689
-  android: [...APP_FONTS, 'MaterialSymbols_400Regular.ttf'],
-};
+const EXPECTED_FONTS = ['Ionicons.ttf', 'SpaceGrotesk_700Bold.ttf', 'SpaceMono_700Bold.ttf'];
 
 function checkSize({ code, isBytecode }: NativeBundle): string[] {
   if (!isBytecode || code.length <= MAX_BYTECODE_BYTES) return [];
@@ -29,13 +24,12 @@ function checkTestKey({ code }: NativeBundle): string[] {
   return code.includes(TEST_AI_KEY) ? ['TEST_AI_KEY is bundled'] : [];
 }
 
-function checkFonts({ platform, modulePaths }: NativeBundle): string[] {
+function checkFonts({ modulePaths }: NativeBundle): string[] {
   const fontPaths = modulePaths.filter((modulePath) => FONT_FILE.test(modulePath));
-  const actual = fontPaths.map((fontPath) => path.basename(fontPath));
-  const expected = EXPECTED_FONTS[platform];
+  const fonts = fontPaths.map((fontPath) => path.basename(fontPath));
   return [
-    ...actual.filter((font) => !expected.includes(font)).map((font) => `the font ${font} is unexpected`),
-    ...expected.filter((font) => !actual.includes(font)).map((font) => `the font ${font} is missing`),
+    ...fonts.filter((font) => !EXPECTED_FONTS.includes(font)).map((font) => `the font ${font} is unexpected`),
+    ...EXPECTED_FONTS.filter((font) => !fonts.includes(font)).map((font) => `the font ${font} is missing`),
   ];
 }
 
