@@ -1,35 +1,21 @@
-import { QueryClientProvider } from '@tanstack/react-query';
 import { ExpoRoot } from 'expo-router';
-import { useState, type ComponentProps } from 'react';
-import { I18nextProvider } from 'react-i18next';
-import { ReducedMotionContext } from '@/context/ReducedMotionContext';
-import { ServicesContext } from '@/context/ServicesContext';
-import { useReducedMotionSetting } from '@/hooks/ui/useReducedMotionSetting';
-import { createI18n } from '@/i18n/createI18n';
-import { createQueryClient } from '@/lib/queryClient';
+import type { ComponentProps } from 'react';
 import type { Services } from '@/lib/services';
-import { PaletteContext, useSystemPalette } from '@/theme/palette';
+import { AppProviders } from './AppProviders';
 
 interface AppRootProps {
   services: Services;
   routes: ComponentProps<typeof ExpoRoot>['context'];
 }
 
-/** The component that an entry point registers. */
+/**
+ * The component that an entry point registers.
+ * It holds no state, because `ExpoRoot` rebuilds the route tree each time it renders.
+ */
 export function AppRoot({ services, routes }: AppRootProps) {
-  const [queryClient] = useState(createQueryClient);
-  const [i18n] = useState(() => createI18n(services.getDeviceLanguage()));
   return (
-    <ServicesContext value={services}>
-      <ReducedMotionContext value={useReducedMotionSetting()}>
-        <I18nextProvider i18n={i18n}>
-          <QueryClientProvider client={queryClient}>
-            <PaletteContext value={useSystemPalette()}>
-              <ExpoRoot context={routes} />
-            </PaletteContext>
-          </QueryClientProvider>
-        </I18nextProvider>
-      </ReducedMotionContext>
-    </ServicesContext>
+    <AppProviders services={services}>
+      <ExpoRoot context={routes} />
+    </AppProviders>
   );
 }
