@@ -1,13 +1,14 @@
 import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
 import { SpaceMono_700Bold } from '@expo-google-fonts/space-mono/700Bold';
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { createStyleHook } from './createStyleHook';
 
 export const FONT_SOURCES = { SpaceGrotesk_700Bold, SpaceMono_700Bold };
 
 const HEADING_FONT: keyof typeof FONT_SOURCES = 'SpaceGrotesk_700Bold';
 const MONO_FONT: keyof typeof FONT_SOURCES = 'SpaceMono_700Bold';
 
-export const TEXT_STYLES = {
+export const TEXT_STYLES = StyleSheet.create({
   display: { fontFamily: HEADING_FONT, fontSize: 48, lineHeight: 56 },
   largeTitle: { fontFamily: HEADING_FONT, fontSize: 34, lineHeight: 42 },
   title: { fontFamily: HEADING_FONT, fontSize: 28, lineHeight: 34 },
@@ -28,7 +29,12 @@ export const TEXT_STYLES = {
     textTransform: 'uppercase',
   },
   timer: { fontFamily: MONO_FONT, fontSize: 72, lineHeight: 80 },
-} satisfies Record<string, TextStyle>;
+});
+
+/** The text color of each `Tone`. */
+export const useToneStyles = createStyleHook((palette) =>
+  Object.fromEntries(Object.entries(palette.text).map(([tone, color]) => [tone, { color }])),
+);
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 

@@ -1,6 +1,6 @@
 import { Text, type TextProps } from 'react-native';
-import { usePalette, type Tone } from '@/theme/palette';
-import { getMaxFontScale, TEXT_STYLES, type TextVariant } from '@/theme/textStyles';
+import type { Tone } from '@/theme/palette';
+import { getMaxFontScale, TEXT_STYLES, useToneStyles, type TextVariant } from '@/theme/textStyles';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -9,11 +9,11 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', tone = 'main', align, style, ...textProps }: AppTextProps) {
-  const palette = usePalette();
+  const toneStyles = useToneStyles();
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
-      style={[TEXT_STYLES[variant], { color: palette.text[tone], textAlign: align }, style]}
+      style={[TEXT_STYLES[variant], toneStyles[tone], align && { textAlign: align }, style]}
       {...textProps}
     />
   );

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import type { Tone } from '@/theme/palette';
@@ -14,11 +13,9 @@ interface BadgeProps {
 export function Badge({ text, variant = 'neutral' }: BadgeProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.badge, styles[variant]]}>
-      <AppText variant="captionStrong" tone={TONES[variant]}>
-        {text}
-      </AppText>
-    </View>
+    <AppText variant="captionStrong" tone={TONES[variant]} style={[styles.badge, styles[variant]]}>
+      {text}
+    </AppText>
   );
 }
 
