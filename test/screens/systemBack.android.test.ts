@@ -7,6 +7,7 @@ import {
   getField,
   launchApp,
   listOpenModals,
+  openTab,
   pressSystemBack,
   tapControl,
 } from './support/app';
@@ -24,6 +25,14 @@ test('Back on Programs leaves the app', async () => {
   await launchApp();
   await pressSystemBack();
   expect(exitApp).toHaveBeenCalledTimes(1);
+});
+
+test('Back on another tab returns to Programs', async () => {
+  await launchApp();
+  await openTab('Library');
+  await openTab('Settings');
+  await pressSystemBack();
+  expect(screen.getByRole('heading', { name: 'Programs' })).toBeOnTheScreen();
 });
 
 test('Back in the delete dialog deletes nothing', async () => {
