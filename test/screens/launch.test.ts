@@ -16,6 +16,7 @@ import {
   waitUntilIdle,
 } from './support/app';
 import { wasSplashHeldByEntry } from './support/entry';
+import { launchWithProgram } from './support/programs';
 
 describe('splash screen', () => {
   test('is held by the entry before any route is loaded', () => {
@@ -27,6 +28,15 @@ describe('splash screen', () => {
     expect(device.isSplashVisible).toBe(true);
     await waitUntilIdle();
     expect(device.isSplashVisible).toBe(false);
+  });
+
+  test('stays up until the program list has loaded', async () => {
+    let hadListLoaded = false;
+    device.onSplashHide = () => {
+      hadListLoaded = screen.queryByText('No programs yet') !== null;
+    };
+    await startApp();
+    expect(hadListLoaded).toBe(true);
   });
 
   test('does not cover a start-up error', async () => {
@@ -67,6 +77,25 @@ test('a native switch carries the label that a screen reader speaks', async () =
   await launchApp();
   await openTab('Settings');
   expect(screen.getByLabelText('Sound')).toHaveProp('accessibilityLabel', 'Sound');
+});
+
+describe('program list that cannot be read', () => {
+  beforeEach(async () => {
+    await launchWithProgram({ name: 'Core A' });
+    setFailingStatements(/from "programs"/);
+    await startApp();
+  });
+
+  test('leaves the other tabs working', async () => {
+    await openTab('Settings');
+    expect(screen.getByLabelText('Sound')).toBeOnTheScreen();
+  });
+
+  test('loads on Retry once the failure has ended', async () => {
+    setFailingStatements(null);
+    await tapControl('Retry');
+    expect(screen.getByText('Core A')).toBeOnTheScreen();
+  });
 });
 
 describe('database that cannot be opened', () => {

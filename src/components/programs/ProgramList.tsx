@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PROGRAM_SORT_ORDERS, type ProgramFilter, type ProgramSummary } from '@/core/program/program';
+import { DEFAULT_PROGRAM_FILTER, PROGRAM_SORT_ORDERS, type ProgramSummary } from '@/core/program/program';
 import { useDrafts } from '@/hooks/data/draftQueries';
 import { useProgramSummaries } from '@/hooks/data/programQueries';
 import { GUTTER, SPACE } from '@/theme/metrics';
@@ -20,7 +20,6 @@ import { SearchField } from '../ui/SearchField';
 import { DraftCard } from './DraftCard';
 import { ProgramSummaryCard } from './ProgramSummaryCard';
 
-const DEFAULT_FILTER: ProgramFilter = { searchText: '', sortOrder: 'updated' };
 const MIN_COUNT_FOR_SEARCH = 7;
 
 function openNewProgram() {
@@ -29,10 +28,10 @@ function openNewProgram() {
 
 export function ProgramList({ onOpenMenu }: { onOpenMenu: (program: ProgramSummary) => void }) {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState(DEFAULT_FILTER);
-  const unfilteredCount = useProgramSummaries(DEFAULT_FILTER).query.data?.length ?? 0;
+  const [filter, setFilter] = useState(DEFAULT_PROGRAM_FILTER);
+  const unfilteredCount = useProgramSummaries(DEFAULT_PROGRAM_FILTER).query.data?.length ?? 0;
   const isSearchable = unfilteredCount >= MIN_COUNT_FOR_SEARCH;
-  const { query, loadNextPage } = useProgramSummaries(isSearchable ? filter : DEFAULT_FILTER);
+  const { query, loadNextPage } = useProgramSummaries(isSearchable ? filter : DEFAULT_PROGRAM_FILTER);
   const drafts = useDrafts();
 
   if (!query.data || drafts.isPending) return <QueryStatus query={query} />;

@@ -15,7 +15,7 @@ function classifyStartupError(error: Error | null): FaultKind {
   return 'databaseUnreadable';
 }
 
-/** Keeps the splash screen up until the fonts and the database are ready. */
+/** Keeps the splash screen up until the fonts and the first screen's data are ready. */
 export function StartupGate({ children }: PropsWithChildren) {
   const startup = useStartup();
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_SOURCES, ...Ionicons.font });

@@ -59,6 +59,8 @@ export interface ProgramFilter {
   sortOrder: (typeof PROGRAM_SORT_ORDERS)[number];
 }
 
+export const DEFAULT_PROGRAM_FILTER: ProgramFilter = { searchText: '', sortOrder: 'updated' };
+
 export function listItems(circuits: readonly Circuit[]): CircuitItem[] {
   return circuits.flatMap((circuit) => circuit.items);
 }

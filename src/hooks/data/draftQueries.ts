@@ -1,11 +1,15 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useStores } from '@/context/StoresContext';
+import type { Stores } from '@/lib/db/openStores';
 import { queryKeys } from './queryKeys';
 import { useGuardedMutation } from './useGuardedMutation';
 
+export function createDraftsQueryOptions({ drafts }: Stores) {
+  return queryOptions({ queryKey: queryKeys.drafts, queryFn: drafts.listDrafts });
+}
+
 export function useDrafts() {
-  const { drafts } = useStores();
-  return useQuery({ queryKey: queryKeys.drafts, queryFn: drafts.listDrafts });
+  return useQuery(createDraftsQueryOptions(useStores()));
 }
 
 /** Loads the saved program and its stored draft once for each visit to the editor. Null if neither exists. */

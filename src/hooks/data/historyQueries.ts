@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStores } from '@/context/StoresContext';
 import { queryKeys } from './queryKeys';
-import { usePagedQuery } from './usePagedQuery';
+import { createPagedQueryOptions, usePagedQuery } from './usePagedQuery';
 
 const RECENT_WORKOUT_COUNT = 5;
 
 export function useHistory() {
   const { sessionLogs } = useStores();
-  return usePagedQuery(queryKeys.history, sessionLogs.listHistory);
+  return usePagedQuery(createPagedQueryOptions(queryKeys.history, sessionLogs.listHistory));
 }
 
 export function useRecentWorkouts(programId: string) {

@@ -2,13 +2,19 @@ import { useQuery } from '@tanstack/react-query';
 import { useServices } from '@/context/ServicesContext';
 import { useStores } from '@/context/StoresContext';
 import type { ProgramContent, ProgramFilter } from '@/core/program/program';
+import type { Stores } from '@/lib/db/openStores';
 import { queryKeys } from './queryKeys';
 import { useGuardedMutation } from './useGuardedMutation';
-import { usePagedQuery } from './usePagedQuery';
+import { createPagedQueryOptions, usePagedQuery } from './usePagedQuery';
+
+export function createSummariesQueryOptions({ programs }: Stores, filter: ProgramFilter) {
+  return createPagedQueryOptions(queryKeys.programSummaries(filter), (page) =>
+    programs.listSummaries(filter, page),
+  );
+}
 
 export function useProgramSummaries(filter: ProgramFilter) {
-  const { programs } = useStores();
-  return usePagedQuery(queryKeys.programSummaries(filter), (page) => programs.listSummaries(filter, page));
+  return usePagedQuery(createSummariesQueryOptions(useStores(), filter));
 }
 
 export function useProgram(id: string) {

@@ -4,6 +4,7 @@ function createDeviceState() {
     /** The calls of each module named here fail. */
     failingModules: [],
     isSplashVisible: true,
+    onSplashHide: null,
     keepAwakeTags: new Set(),
     haptics: [],
     announcements: [],

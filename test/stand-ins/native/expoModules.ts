@@ -68,5 +68,6 @@ export const splashScreen = {
   },
   hide() {
     device.isSplashVisible = false;
+    device.onSplashHide?.();
   },
 };
