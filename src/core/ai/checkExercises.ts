@@ -1,6 +1,6 @@
 import type { Exercise, ExercisesById } from '../exercise/exercise';
 import { listRelatives, listSimilarExercises } from '../exercise/relatives';
-import type { Circuit, CircuitItem } from '../program/program';
+import { clearSingleItemRest, type Circuit, type CircuitItem } from '../program/program';
 import type { ExerciseChange } from './programChange';
 import { findConflict, type ProgramTarget } from './programTarget';
 import { swapItem } from './swapItem';
@@ -64,6 +64,11 @@ function checkItems(
   });
 }
 
+function replaceItems(circuit: Circuit, items: CircuitItem[]): Circuit {
+  const replaced = { ...circuit, items };
+  return items.length < circuit.items.length ? clearSingleItemRest(replaced) : replaced;
+}
+
 function removeDuplicateChanges(changes: ExerciseChange[]): ExerciseChange[] {
   return [...new Map(changes.map((change) => [JSON.stringify(change), change])).values()];
 }
@@ -79,7 +84,7 @@ export function checkExercises(
   for (const circuit of circuits) {
     const checkedItems = checkItems(circuit, target, catalog);
     const items = checkedItems.flatMap(({ item }) => item ?? []);
-    if (items.length > 0) checkedCircuits.push({ ...circuit, items });
+    if (items.length > 0) checkedCircuits.push(replaceItems(circuit, items));
     changes.push(...checkedItems.flatMap(({ change }) => change ?? []));
   }
   // An empty program is invalid. Unchanged, its conflicts appear as warnings.

@@ -46,9 +46,15 @@ describe('the choice of a replacement', () => {
     const items = [buildCatalogItem('Jumping jack'), buildCatalogItem('Step jack')];
     const catalog = indexById(items.map((item) => exercisesById.get(item.exerciseId)));
     expect(checkItems(items, noJumps, catalog)).toMatchObject({
-      items: [items[1]],
+      items: [{ exerciseId: items[1].exerciseId }],
       changes: [{ kind: 'removal', exerciseId: items[0].exerciseId, reason: 'noJumps' }],
     });
+  });
+
+  it('clears the rest of an item that a removal leaves alone in its circuit', () => {
+    const items = [buildCatalogItem('Jumping jack'), buildCatalogItem('Step jack', { restAfterSec: 20 })];
+    const catalog = indexById(items.map((item) => exercisesById.get(item.exerciseId)));
+    expect(checkItems(items, noJumps, catalog).items).toEqual([{ ...items[1], restAfterSec: 0 }]);
   });
 
   it('keeps the only item of a program if nothing can replace it', () => {
