@@ -1,5 +1,4 @@
 import { produce } from 'immer';
-import { getElementAt } from '../collections';
 import {
   createPersonalExercise,
   type Exercise,
@@ -44,15 +43,19 @@ export function toggleChanges(preview: ProgramPreview): ProgramPreview {
   return { ...preview, shownVersion: preview.shownVersion === 'checked' ? 'original' : 'checked' };
 }
 
+/** Swaps the item in each version that has `from` at `position`, so that undoing the checks keeps the swap. */
 export function swapPreviewItem(
   preview: ProgramPreview,
-  position: ItemPosition,
+  { circuitIndex, itemIndex }: ItemPosition,
   from: Exercise,
   to: Exercise,
 ): ProgramPreview {
   return produce(preview, (draft) => {
-    const { items } = getElementAt(draft[draft.shownVersion].circuits, position.circuitIndex);
-    items[position.itemIndex] = swapItemExercise(getElementAt(items, position.itemIndex), from, to);
+    for (const { circuits } of [draft.checked, draft.original]) {
+      const items = circuits[circuitIndex]?.items ?? [];
+      const item = items[itemIndex];
+      if (item?.exerciseId === from.id) items[itemIndex] = swapItemExercise(item, from, to);
+    }
   });
 }
 
