@@ -3,6 +3,13 @@ import type { Result } from '../result';
 import { getElementAt } from '../collections';
 import type { InputError } from './inputError';
 
+const MISSING_VALUE_MESSAGE = 'missing value';
+
+// Not `reportInput`, with which zod serializes the whole rejected value into its error.
+function markMissingValue({ input }: { input?: unknown }): string | undefined {
+  return input === undefined || input === null ? MISSING_VALUE_MESSAGE : undefined;
+}
+
 function getTypeErrorCode(expectedType: string) {
   switch (expectedType) {
     case 'string':
@@ -31,7 +38,7 @@ function toInputError(issue: z.core.$ZodIssue, basePath: PropertyKey[]): InputEr
       return error.code === 'invalid' ? { ...error, issue: { ...error.issue, path } } : { ...error, path };
     }
     case 'invalid_type': {
-      const isMissing = issue.input === undefined || issue.input === null;
+      const isMissing = issue.message === MISSING_VALUE_MESSAGE;
       return { code: isMissing ? 'missingField' : getTypeErrorCode(issue.expected), field, path };
     }
     case 'invalid_value':
@@ -48,7 +55,7 @@ export function parseStructure<Output>(
   value: unknown,
   basePath: PropertyKey[] = [],
 ): Result<Output, InputError> {
-  const result = schema.safeParse(value, { reportInput: true });
+  const result = schema.safeParse(value, { error: markMissingValue });
   if (result.success) return { ok: true, value: result.data };
   return { ok: false, error: toInputError(getElementAt(result.error.issues, 0), basePath) };
 }
