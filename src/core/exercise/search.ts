@@ -27,16 +27,20 @@ function listTermForms(text: string): string[] {
   return term.length < MIN_STEMMED_TERM_LENGTH ? [term] : [term, stemWord(term)];
 }
 
+function foldName(name: string): string {
+  return foldText(name).replace(SEPARATORS, '');
+}
+
 /** Returns an entry for each exercise, sorted by name. */
 export function buildSearchIndex(exercises: readonly Exercise[], language: Language): SearchEntry[] {
   const entries = exercises.map((exercise) => {
     const { name, aliases } = exercise;
-    const foldedNames = [name.en, name.es, ...aliases.en, ...aliases.es].filter(Boolean).map(foldText);
-    return {
-      exercise,
-      sortKey: foldText(getLocalized(name, language)).replace(SEPARATORS, ''),
-      searchableText: `\n${foldedNames.join('\n')}\n`.replace(SEPARATORS, ''),
-    };
+    const shownName = getLocalized(name, language);
+    const otherNames = [name.en, name.es, ...aliases.en, ...aliases.es].filter(
+      (otherName) => otherName !== '' && otherName !== shownName,
+    );
+    const sortKey = foldName(shownName);
+    return { exercise, sortKey, searchableText: ['', sortKey, ...otherNames.map(foldName), ''].join('\n') };
   });
   // Not localeCompare, which is a native call per comparison on Hermes.
   return entries.sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
