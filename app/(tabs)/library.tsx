@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ExerciseEditorModal } from '@/components/library/ExerciseEditorModal';
 import { ExerciseList } from '@/components/library/ExerciseList';
 import { LibraryRow } from '@/components/library/LibraryRow';
-import { FLOATING_BUTTON_SIZE, FloatingActions } from '@/components/ui/FloatingActions';
+import { FLOATING_BUTTON_SIZE } from '@/components/ui/FloatingActions';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryStatus } from '@/components/ui/QueryStatus';
@@ -30,26 +30,31 @@ export default function LibraryRoute() {
   const { t } = useTranslation();
   const exercisesQuery = useExercisesQuery();
   const [newExerciseName, setNewExerciseName] = useState<string | null>(null);
+  const addButton = (
+    <IconButton
+      icon="add"
+      variant="accent"
+      size={FLOATING_BUTTON_SIZE}
+      label={t('exercise.newTitle')}
+      onPress={() => setNewExerciseName('')}
+    />
+  );
 
   return (
     <Screen isTab>
       <TabHeader title={t('library.title')} />
       {exercisesQuery.data ? (
         <ExercisesContext value={exercisesQuery.data}>
-          <ExerciseList hasSourceFilter renderExercise={renderExercise} onCreate={setNewExerciseName} />
+          <ExerciseList
+            hasSourceFilter
+            floatingButton={addButton}
+            renderExercise={renderExercise}
+            onCreate={setNewExerciseName}
+          />
         </ExercisesContext>
       ) : (
         <QueryStatus query={exercisesQuery} />
       )}
-      <FloatingActions>
-        <IconButton
-          icon="add"
-          variant="accent"
-          size={FLOATING_BUTTON_SIZE}
-          label={t('exercise.newTitle')}
-          onPress={() => setNewExerciseName('')}
-        />
-      </FloatingActions>
       {newExerciseName !== null && (
         <ExerciseEditorModal
           initialName={newExerciseName}

@@ -58,6 +58,13 @@ test('a search with no match offers to create an exercise of that name', async (
   await expect(getField(page, 'Name')).toHaveValue('Dragon flag');
 });
 
+test('the add button does not cover the empty state', async ({ page }) => {
+  await tapControl(page, 'Mine', 'radio');
+
+  await expect(getControl(page, 'Create exercise')).toBeVisible();
+  await expect(getControl(page, 'New exercise')).toBeHidden();
+});
+
 test('a built-in exercise has no Edit, Delete or studio', async ({ page }) => {
   await getLibraryRows(page).first().tap();
 

@@ -9,7 +9,7 @@ import { GUTTER, SPACE } from '@/theme/metrics';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
-import { FLOATING_ACTIONS_INSET } from '../ui/FloatingActions';
+import { FLOATING_ACTIONS_INSET, FloatingActions } from '../ui/FloatingActions';
 import { layout } from '../ui/layoutStyles';
 import { ExerciseFilters } from './ExerciseFilters';
 
@@ -25,6 +25,8 @@ interface ExerciseListProps {
   /** Shown first while no filter is set. */
   suggestions?: ExerciseSection[];
   hasSourceFilter?: boolean;
+  /** Hidden in the empty state, which has its own button. */
+  floatingButton?: ReactElement;
   renderExercise: (exercise: Exercise) => ReactElement;
   onCreate: (initialName: string) => void;
 }
@@ -42,6 +44,7 @@ function flattenSections(sections: ExerciseSection[]): ListEntry[] {
 export function ExerciseList({
   suggestions,
   hasSourceFilter = false,
+  floatingButton,
   renderExercise,
   onCreate,
 }: ExerciseListProps) {
@@ -84,7 +87,6 @@ export function ExerciseList({
             variant="secondary"
             icon="add"
             label={t('library.create')}
-            style={styles.createButton}
             onPress={() => onCreate(filter.searchText.trim())}
           />
         </EmptyState>
@@ -101,12 +103,12 @@ export function ExerciseList({
           contentContainerStyle={styles.list}
         />
       )}
+      {floatingButton && entries.length > 0 && <FloatingActions>{floatingButton}</FloatingActions>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: GUTTER, paddingBottom: FLOATING_ACTIONS_INSET },
-  createButton: { marginBottom: FLOATING_ACTIONS_INSET },
   sectionTitle: { paddingTop: SPACE.md, paddingBottom: SPACE.xs },
 });

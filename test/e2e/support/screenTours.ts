@@ -140,7 +140,7 @@ async function visitLibrary({ page, t, inspect }) {
   await tapControl(page, t('common.back'));
   await tapControl(page, t('library.sources.user'), 'radio');
   await inspect(page.getByText(t('library.noneOwned.title')));
-  await tapControl(page, t('exercise.newTitle'));
+  await tapControl(page, t('library.create'));
   await getField(page, t('common.name')).fill(LONG_EXERCISE_NAME);
   await inspect(getTopDialog(page));
   await tapControl(page, t('common.save'));
