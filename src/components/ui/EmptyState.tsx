@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { GUTTER, SPACE } from '@/theme/metrics';
+import { GUTTER, IS_NARROW_PHONE, SPACE } from '@/theme/metrics';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -19,7 +19,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
       contentContainerStyle={styles.content}
     >
       <Icon name={icon} size={64} tone="faint" />
-      <AppText role="heading" variant="title" align="center">
+      <AppText role="heading" variant={IS_NARROW_PHONE ? 'heading' : 'title'} align="center">
         {title}
       </AppText>
       <AppText tone="secondary" align="center">

@@ -1,9 +1,11 @@
 import { View } from 'react-native';
 import { createStyleHook } from '@/theme/createStyleHook';
-import { RADIUS, SPACE } from '@/theme/metrics';
+import { IS_NARROW_PHONE, RADIUS, SPACE } from '@/theme/metrics';
 import { AppText } from './AppText';
 import type { SingleChoiceProps } from './RadioChips';
 import { Touchable } from './Touchable';
+
+const LABEL_VARIANT = IS_NARROW_PHONE ? 'captionStrong' : 'labelStrong';
 
 export function SegmentedControl<Option extends string>({
   label,
@@ -25,7 +27,7 @@ export function SegmentedControl<Option extends string>({
           style={[styles.segment, option === value && styles.selected]}
           onPress={() => onChange(option)}
         >
-          <AppText variant="labelStrong" tone={option === value ? 'onAccent' : 'secondary'} align="center">
+          <AppText variant={LABEL_VARIANT} tone={option === value ? 'onAccent' : 'secondary'} align="center">
             {getOptionLabel(option)}
           </AppText>
         </Touchable>
