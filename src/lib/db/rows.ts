@@ -1,3 +1,4 @@
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { splitIntoChunks } from '@/core/collections';
 import type { Orm } from './database';
@@ -22,4 +23,15 @@ export async function insertRows<Table extends SQLiteTable>(
   for (const batch of splitIntoChunks(rows, INSERT_BATCH_SIZE)) {
     await orm.insert(table).values(batch);
   }
+}
+
+/**
+ * Aggregates the rows of a query into one JSON value, which loads faster than thousands of separate rows.
+ * It supports text, number and JSON columns.
+ */
+export function aggregateRows<Row>(columns: Record<keyof Row, Column>): SQL<Row[]> {
+  const keyValuePairs = Object.entries<Column>(columns).map(([key, column]) =>
+    column.dataType === 'json' ? sql`${key}, json(${column})` : sql`${key}, ${column}`,
+  );
+  return sql`json_group_array(json_object(${sql.join(keyValuePairs, sql`, `)}))`.mapWith(JSON.parse);
 }

@@ -21,6 +21,14 @@ describe('a personal exercise', () => {
     );
   });
 
+  test.each(['Día 💪', 'a "quote" and a \\', 'two\nlines', '{"en":1}', 'null'])(
+    'keeps the cue %j as text',
+    async (cue) => {
+      await stores.exercises.saveExercise(EXERCISE_ID, { ...FIELDS, cues: [cue] });
+      expect((await findExercise(stores, EXERCISE_ID)).cues.en).toEqual([cue]);
+    },
+  );
+
   test('keeps its animation when edited', async () => {
     await stores.animations.keepAnimation(EXERCISE_ID, buildAnimationDraft());
     const [animation] = await stores.animations.listVersions(EXERCISE_ID);

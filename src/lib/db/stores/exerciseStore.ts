@@ -1,4 +1,5 @@
 import { and, desc, eq, getTableColumns, max } from 'drizzle-orm';
+import { getElementAt } from '@/core/collections';
 import {
   createPersonalExercise,
   type Exercise,
@@ -7,7 +8,7 @@ import {
 } from '@/core/exercise/exercise';
 import { listItems } from '@/core/program/program';
 import type { Database, Orm } from '../database';
-import { createTimestamp, insertRows } from '../rows';
+import { aggregateRows, createTimestamp, insertRows } from '../rows';
 import { animations, circuitItems, circuits, drafts, exercises, programs } from '../schema';
 import { insertAnimation } from './animationStore';
 
@@ -36,6 +37,15 @@ export async function insertNewExercises(orm: Orm, newExercises: NewExercise[], 
   }
 }
 
+async function selectExercises(orm: Orm): Promise<Exercise[]> {
+  const columns = { ...getTableColumns(exercises), stillPose: animations.stillPose };
+  const result = await orm
+    .select({ rows: aggregateRows<Exercise>(columns) })
+    .from(exercises)
+    .leftJoin(animations, eq(animations.id, exercises.animationId));
+  return getElementAt(result, 0).rows;
+}
+
 function matchPersonalExercise(id: string) {
   return and(eq(exercises.id, id), eq(exercises.source, 'user'));
 }
@@ -58,13 +68,7 @@ async function selectReferencingProgramNames(orm: Orm, exerciseId: string): Prom
 
 export function createExerciseStore(database: Database) {
   return {
-    listExercises: () =>
-      database.read<Exercise[]>((orm) =>
-        orm
-          .select({ ...getTableColumns(exercises), stillPose: animations.stillPose })
-          .from(exercises)
-          .leftJoin(animations, eq(animations.id, exercises.animationId)),
-      ),
+    listExercises: () => database.read(selectExercises),
 
     /** Lists the exercises of the most recently saved programs. */
     listRecentExerciseIds: () =>
