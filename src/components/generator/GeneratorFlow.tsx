@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useExercisesById } from '@/context/ExercisesContext';
 import { createRefineRequest, getShownContent } from '@/core/ai/programPreview';
@@ -10,15 +10,23 @@ import { DiscardChangesDialog } from '../ui/DiscardChangesDialog';
 import { PreviewScreen } from './PreviewScreen';
 import { RevisionForm } from './RevisionForm';
 
-/** The request, preview and refine views. Once there is a result, Back from a form returns to the preview. */
-export function GeneratorFlow({
-  renderRequestForm,
-}: {
+interface GeneratorFlowProps {
   renderRequestForm: (generator: ProgramGenerator) => ReactNode;
-}) {
+}
+
+/** Holds the generator's state above the leave guard, whose updates then do not render the preview again. */
+export function GeneratorFlow({ renderRequestForm }: GeneratorFlowProps) {
+  const generator = useProgramGenerator(useLocalSearchParams().via === 'chat');
+  return <GeneratorViews generator={generator} renderRequestForm={renderRequestForm} />;
+}
+
+/** The request, preview and refine views. Once there is a result, Back from a form returns to the preview. */
+function GeneratorViews({
+  generator,
+  renderRequestForm,
+}: GeneratorFlowProps & { generator: ProgramGenerator }) {
   const { t } = useTranslation();
   const library = useExercisesById();
-  const generator = useProgramGenerator(useLocalSearchParams().via === 'chat');
   const { view, preview } = generator;
   const hasUnsavedWork = preview !== undefined || generator.adjustInstruction.trim() !== '';
   const leaveGuard = useLeaveGuard(hasUnsavedWork, (cancelLeave) => {
@@ -27,10 +35,14 @@ export function GeneratorFlow({
     generator.showView('preview');
   });
 
-  function openInEditor(programId: string) {
-    leaveGuard.allowLeave();
-    router.replace(`/programs/${programId}/edit`);
-  }
+  const { allowLeave } = leaveGuard;
+  const openInEditor = useCallback(
+    (programId: string) => {
+      allowLeave();
+      router.replace(`/programs/${programId}/edit`);
+    },
+    [allowLeave],
+  );
 
   if (!preview || view === 'request') {
     return (

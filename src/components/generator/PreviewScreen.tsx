@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useExercisesById } from '@/context/ExercisesContext';
@@ -17,7 +17,7 @@ import { CheckReport } from './CheckReport';
 import { PreviewActions, type PreviewProps } from './PreviewActions';
 import { ResultPager } from './ResultPager';
 
-export function PreviewScreen({ generator, preview, onSaved }: PreviewProps) {
+export const PreviewScreen = memo(function PreviewScreen({ generator, preview, onSaved }: PreviewProps) {
   const { t } = useTranslation();
   const library = useExercisesById();
   const exercisesById = useMemo(
@@ -75,4 +75,4 @@ export function PreviewScreen({ generator, preview, onSaved }: PreviewProps) {
       )}
     </Screen>
   );
-}
+});

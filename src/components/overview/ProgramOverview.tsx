@@ -17,6 +17,8 @@ import { OverviewItemRow } from './OverviewItemRow';
 import { ProgramHero } from './ProgramHero';
 
 const TIMELINE_HEIGHT = 40;
+// FlashList's default on phones. When the header fills the screen, these rows mount before the first paint.
+const DRAW_DISTANCE = 250;
 
 type OverviewRow = { type: 'heading' | 'rests'; circuitIndex: number } | ({ type: 'item' } & ItemPosition);
 
@@ -85,6 +87,7 @@ export function ProgramOverview({
     <FlashList
       data={rows}
       renderItem={renderRow}
+      drawDistance={DRAW_DISTANCE}
       getItemType={(row) => row.type}
       ListHeaderComponent={
         <View style={styles.header}>

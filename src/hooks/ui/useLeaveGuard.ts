@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 /** While `isEnabled`, holds back any removal of the screen (header, swipe or system Back) until confirmed. */
@@ -21,9 +21,9 @@ export function useLeaveGuard(isEnabled: boolean, onBlocked?: (cancelLeave: () =
   });
 
   /** Lets every later navigation through without confirmation. */
-  function allowLeave() {
+  const allowLeave = useCallback(() => {
     isLeaveAllowed.current = true;
-  }
+  }, []);
 
   function confirmLeave() {
     allowLeave();
